@@ -1,0 +1,53 @@
+import fixedMilestones from "../content/milestones.json";
+import { addDays } from "./dates";
+
+const DAYS_PER_YEAR = 365;
+
+/** Returns the fixed milestones, then one per further 365 days up to the first after `dayCount`. */
+export const listMilestones = (dayCount) => {
+  const yearlyMilestones = Array.from(
+    { length: Math.floor(dayCount / DAYS_PER_YEAR) },
+    (_, index) => {
+      const yearCount = index + 2;
+      return {
+        dayCount: yearCount * DAYS_PER_YEAR,
+        title: `${yearCount} years`,
+      };
+    },
+  );
+  return [...fixedMilestones, ...yearlyMilestones];
+};
+
+export const getNextMilestone = (progress) => {
+  const { milestoneDayCount } = progress.currentRun;
+  const milestone = listMilestones(milestoneDayCount).find(
+    ({ dayCount }) => dayCount > milestoneDayCount,
+  );
+  return {
+    ...milestone,
+    remainingDayCount: milestone.dayCount - milestoneDayCount,
+    completedFraction: milestoneDayCount / milestone.dayCount,
+  };
+};
+
+/** Each date logged before the milestone postpones it by one day. */
+const getEarnedDate = (run, milestone) =>
+  run.loggedDates.reduce(
+    (earnedDate, loggedDate) =>
+      loggedDate < earnedDate ? addDays(earnedDate, 1) : earnedDate,
+    addDays(run.startDate, milestone.dayCount - 1),
+  );
+
+/** Returns each milestone with the `earnedDate` of the first run that reached it, or null. */
+export const listBadges = ({ runs }) => {
+  const highestDayCount = Math.max(...runs.map((run) => run.milestoneDayCount));
+  return listMilestones(highestDayCount).map((milestone) => {
+    const run = runs.find(
+      ({ milestoneDayCount }) => milestoneDayCount >= milestone.dayCount,
+    );
+    return {
+      ...milestone,
+      earnedDate: run ? getEarnedDate(run, milestone) : null,
+    };
+  });
+};

@@ -1,0 +1,5 @@
+import { createStore } from "./createStore";
+
+export const useLockStore = createStore({ isLocked: false });
+
+export const startLock = () => () => {};

@@ -1,0 +1,3 @@
+export const startReminders = () => () => {};
+
+export const cancelAllReminders = async () => {};

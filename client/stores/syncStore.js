@@ -1,0 +1,3 @@
+export const startSync = () => () => {};
+
+export const prepareSyncDeletion = async () => {};

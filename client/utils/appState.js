@@ -1,0 +1,11 @@
+import { AppState } from "react-native";
+
+/** Calls `listener` each time the app becomes active. Returns the unsubscribe function. */
+export const subscribeToResume = (listener) => {
+  const subscription = AppState.addEventListener("change", (appState) => {
+    if (appState === "active") {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+};

@@ -1,0 +1,17 @@
+import { useController } from "react-hook-form";
+import DateField from "./DateField";
+
+/** A `DateField` bound to the react-hook-form field `name`. */
+const FormDateField = ({ control, name, ...fieldProps }) => {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateField
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+};
+
+export default FormDateField;

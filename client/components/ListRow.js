@@ -1,0 +1,80 @@
+import { StyleSheet, View } from "react-native";
+import { sizes, spacing } from "../constants/theme";
+import AppText from "./AppText";
+import Icon from "./Icon";
+import IconTile from "./IconTile";
+import PressableBox from "./PressableBox";
+import Stack from "./Stack";
+
+/** `leading` replaces the icon tile and `trailing` replaces the chevron. Without `onPress` the row is static. */
+const ListRow = ({
+  icon,
+  color = "primary",
+  title,
+  description,
+  value,
+  leading,
+  trailing,
+  onPress,
+  ...pressableProps
+}) => {
+  const content = (
+    <>
+      {leading ?? <IconTile name={icon} color={color} />}
+      <Stack gap={null} isFlexible>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="bodyBold"
+            color={color === "danger" ? "danger" : "strong"}
+            style={styles.text}
+          >
+            {title}
+          </AppText>
+          {value && (
+            <AppText color="muted" style={styles.text}>
+              {value}
+            </AppText>
+          )}
+        </View>
+        {description && <AppText variant="small">{description}</AppText>}
+      </Stack>
+      {trailing ??
+        (onPress && (
+          <Icon name="chevron-forward" color="muted" size={sizes.iconSmall} />
+        ))}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <PressableBox
+      label={[title, value, description].filter(Boolean).join(", ")}
+      onPress={onPress}
+      style={styles.row}
+      {...pressableProps}
+    >
+      {content}
+    </PressableBox>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
+});
+
+export default ListRow;

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { colors, radii, sizes, spacing } from "../constants/theme";
+import AppText from "./AppText";
+import Button from "./Button";
+import Icon from "./Icon";
+
+// The library keeps a hidden toast mounted off screen, where a screen reader would still reach it.
+const renderToast = ({ type, isVisible, text1, props }) =>
+  isVisible && (
+    <View role="status" style={styles.toast}>
+      <Icon
+        name={type === "error" ? "alert-circle" : "checkmark-circle"}
+        color={type === "error" ? "danger" : "primary"}
+      />
+      <AppText color="strong" style={styles.message}>
+        {text1}
+      </AppText>
+      {props.action && (
+        <Button
+          variant="text"
+          color="primary"
+          label={props.action.label}
+          onPress={props.action.onPress}
+        />
+      )}
+    </View>
+  );
+
+const TOAST_CONFIG = { success: renderToast, error: renderToast };
+
+const ToastHost = () => {
+  const insets = useSafeAreaInsets();
+  // The offset keeps the toast below the header, so Back and Save stay reachable.
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + sizes.touchTarget + spacing.lg}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: "stretch",
+    minHeight: sizes.button,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.track,
+    borderColor: colors.controlOutline,
+    borderWidth: sizes.outline,
+    borderRadius: radii.card,
+    boxShadow: `0 8px 24px ${colors.backdrop}`,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+});
+
+export default ToastHost;

@@ -1,0 +1,3 @@
+import { useClockStore } from "../stores/clockStore";
+
+export const useToday = () => useClockStore((state) => state.today);

@@ -1,0 +1,2 @@
+export const CRAVING_ROUTES = [];
+export const URGE_ROUTES = [];

@@ -1,0 +1,3 @@
+const DataSection = () => null;
+
+export default DataSection;

@@ -1,0 +1,3 @@
+const DeleteDataSection = () => null;
+
+export default DeleteDataSection;

@@ -1,0 +1,3 @@
+const KeepCopyCard = () => null;
+
+export default KeepCopyCard;

@@ -1,0 +1,2 @@
+export const DATA_ROUTES = [];
+export const RESTORE_ROUTES = [];

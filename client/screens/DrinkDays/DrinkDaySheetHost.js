@@ -1,0 +1,3 @@
+const DrinkDaySheetHost = () => null;
+
+export default DrinkDaySheetHost;

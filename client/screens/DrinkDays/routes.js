@@ -1,0 +1,1 @@
+export const DRINK_DAY_ROUTES = [];

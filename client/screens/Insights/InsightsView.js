@@ -1,0 +1,3 @@
+const InsightsView = () => null;
+
+export default InsightsView;

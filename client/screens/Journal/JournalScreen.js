@@ -1,0 +1,5 @@
+import { Screen } from "../../components";
+
+const JournalScreen = () => <Screen isTabRoot title="Journal" />;
+
+export default JournalScreen;

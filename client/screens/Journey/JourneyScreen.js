@@ -1,0 +1,5 @@
+import { Screen } from "../../components";
+
+const JourneyScreen = () => <Screen isTabRoot title="Journey" />;
+
+export default JourneyScreen;

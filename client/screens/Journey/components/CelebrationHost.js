@@ -1,0 +1,3 @@
+const CelebrationHost = () => null;
+
+export default CelebrationHost;

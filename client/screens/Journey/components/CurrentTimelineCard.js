@@ -1,0 +1,3 @@
+const CurrentTimelineCard = () => null;
+
+export default CurrentTimelineCard;

@@ -1,0 +1,3 @@
+const DiscreetModeRow = () => null;
+
+export default DiscreetModeRow;

@@ -1,0 +1,3 @@
+const LockRow = () => null;
+
+export default LockRow;

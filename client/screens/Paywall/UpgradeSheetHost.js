@@ -1,0 +1,3 @@
+const UpgradeSheetHost = () => null;
+
+export default UpgradeSheetHost;

@@ -1,0 +1,3 @@
+const AppIconRow = () => null;
+
+export default AppIconRow;

@@ -1,0 +1,3 @@
+const PremiumBanner = () => null;
+
+export default PremiumBanner;

@@ -1,0 +1,3 @@
+const ReminderSection = () => null;
+
+export default ReminderSection;

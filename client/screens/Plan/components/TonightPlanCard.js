@@ -1,0 +1,3 @@
+const TonightPlanCard = () => null;
+
+export default TonightPlanCard;

@@ -1,0 +1,3 @@
+const ReasonsCard = () => null;
+
+export default ReasonsCard;

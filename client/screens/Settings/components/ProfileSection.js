@@ -1,0 +1,3 @@
+const ProfileSection = () => null;
+
+export default ProfileSection;

@@ -1,0 +1,3 @@
+const ShortcutSection = () => null;
+
+export default ShortcutSection;

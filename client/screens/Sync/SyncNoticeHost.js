@@ -1,0 +1,3 @@
+const SyncNoticeHost = () => null;
+
+export default SyncNoticeHost;

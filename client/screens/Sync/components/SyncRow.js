@@ -1,0 +1,3 @@
+const SyncRow = () => null;
+
+export default SyncRow;

@@ -1,0 +1,2 @@
+export const SYNC_ROUTES = [];
+export const SYNC_JOIN_ROUTES = [];

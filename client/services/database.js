@@ -1,0 +1,5 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+export const createDatabaseService = () => ({
+  openConnection: () => openDatabaseAsync("morrow.db"),
+});

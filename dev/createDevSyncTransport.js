@@ -1,0 +1,3 @@
+import { createSyncFake } from "./sync.fake";
+
+export const createDevSyncTransport = () => createSyncFake();

@@ -1,0 +1,6 @@
+import concurrently from "concurrently";
+
+await concurrently(
+  [{ name: "app", command: "npm run start --workspace dev" }],
+  { raw: true },
+).result;

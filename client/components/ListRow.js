@@ -16,6 +16,7 @@ const ListRow = ({
   leading,
   trailing,
   onPress,
+  style,
   ...pressableProps
 }) => {
   const content = (
@@ -46,13 +47,13 @@ const ListRow = ({
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={[styles.row, style]}>{content}</View>;
   }
   return (
     <PressableBox
       label={[title, value, description].filter(Boolean).join(", ")}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, style]}
       {...pressableProps}
     >
       {content}

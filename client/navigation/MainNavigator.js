@@ -14,6 +14,7 @@ import StartupErrorScreen from "../screens/Setup/StartupErrorScreen";
 import { SHORTCUT_ROUTES } from "../screens/Shortcuts/routes";
 import SyncNoticeHost from "../screens/Sync/SyncNoticeHost";
 import { SYNC_JOIN_ROUTES, SYNC_ROUTES } from "../screens/Sync/routes";
+import { TODAY_ROUTES } from "../screens/Today/routes";
 import { useAppStore } from "../stores/appStore";
 import { useRecordStore } from "../stores/recordStore";
 import MainTabs from "./MainTabs";
@@ -34,6 +35,7 @@ const ROUTES_BY_STAGE = {
   main: [
     { name: "Tabs", component: MainTabs },
     ...CRAVING_ROUTES,
+    ...TODAY_ROUTES,
     ...URGE_ROUTES,
     ...DRINK_DAY_ROUTES,
     ...REASON_ROUTES,

@@ -1,0 +1,4 @@
+import { useSettingsStore } from "../stores/settingsStore";
+
+export const useIsDiscreet = () =>
+  useSettingsStore((settings) => settings.discreetMode);

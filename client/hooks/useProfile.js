@@ -1,0 +1,3 @@
+import { useRecordStore } from "../stores/recordStore";
+
+export const useProfile = () => useRecordStore((state) => state.profile);

@@ -1,0 +1,5 @@
+import DryMonthFinishScreen from "./DryMonthFinishScreen";
+
+export const TODAY_ROUTES = [
+  { name: "DryMonthFinish", component: DryMonthFinishScreen },
+];

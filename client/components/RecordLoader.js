@@ -4,9 +4,12 @@ import EmptyState from "./EmptyState";
 import QueryFallback from "./QueryFallback";
 import Screen from "./Screen";
 
-/** Loads the record `id` once and calls `renderScreen(record)`. Until then it shows a screen titled `title`. */
-const RecordLoader = ({ id, title, renderScreen }) => {
-  const query = useQuery(loadRecord, id);
+/**
+ * Loads the record `id` and calls `renderScreen(record)`. Until then it shows a screen titled `title`.
+ * It loads again after a change to a record of `types`, which an editor omits.
+ */
+const RecordLoader = ({ id, types, title, renderScreen }) => {
+  const query = useQuery(loadRecord, id, types);
   if (query.data) {
     return renderScreen(query.data);
   }

@@ -62,7 +62,8 @@ const createIntegerSchema = (min, max, message) =>
 /** An absent or null field is stored as null. */
 const allowNull = (schema) => v.nullish(schema, null);
 
-const idSchema = v.pipe(v.string(), v.uuid());
+// Lower case only: SQLite compares ids as text, and the sync server returns them in lower case.
+const idSchema = v.pipe(v.string(), v.uuid(), v.regex(/^[^A-F]*$/));
 
 export const dateSchema = v.pipe(
   v.string("Choose a date."),

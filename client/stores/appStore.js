@@ -2,7 +2,7 @@ import { NewerDatabaseError } from "../storage/database";
 import { startClock } from "./clockStore";
 import { createStore, resetStores } from "./createStore";
 import { openDatabase } from "./dependencies";
-import { startEntitlementChecks } from "./entitlementStore";
+import { loadEntitlement, startEntitlementChecks } from "./entitlementStore";
 import { startLock } from "./lockStore";
 import { refreshRecords } from "./recordStore";
 import { startReminders } from "./reminderStore";
@@ -27,7 +27,7 @@ let stopFunctions = [];
 
 export const startApp = async () => {
   try {
-    await Promise.all([loadSettings(), openDatabase()]);
+    await Promise.all([loadSettings(), loadEntitlement(), openDatabase()]);
     await refreshRecords();
   } catch (error) {
     useAppStore.setState({

@@ -1,5 +1,6 @@
 import { resetStores } from "../../client/stores/createStore";
 import { openDatabase, setServices } from "../../client/stores/dependencies";
+import { loadEntitlement } from "../../client/stores/entitlementStore";
 import { loadSettings } from "../../client/stores/settingsStore";
 import { useClockStore } from "../../client/stores/clockStore";
 import { refreshRecords } from "../../client/stores/recordStore";
@@ -37,7 +38,7 @@ export const setUpStores = async (options) => {
   resetStores();
   useClockStore.setState({ now: Date.now(), today: getLocalDate(Date.now()) });
   setServices(services);
-  await Promise.all([openDatabase(), loadSettings()]);
+  await Promise.all([openDatabase(), loadSettings(), loadEntitlement()]);
   await refreshRecords();
   return services;
 };

@@ -1,1 +1,7 @@
-export const REASON_ROUTES = [];
+import ReasonEditorScreen from "./ReasonEditorScreen";
+import ReasonListScreen from "./ReasonListScreen";
+
+export const REASON_ROUTES = [
+  { name: "Reasons", component: ReasonListScreen },
+  { name: "ReasonEditor", component: ReasonEditorScreen },
+];

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import {
+  Button,
+  EditorScreen,
+  FormTextField,
+  NoticeCard,
+} from "../../../components";
+import { reasonFormSchema } from "../../../domain/reasons";
+import { LIMITS } from "../../../domain/schemas";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useDraftForm } from "../../../hooks/useDraftForm";
+import { removeDraft } from "../../../stores/drafts";
+import { saveReasonText } from "../../../stores/reasons";
+import { createRecordId } from "../../../stores/recordStore";
+import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
+
+const ReasonForm = ({ title, reason }) => {
+  const navigation = useNavigation();
+  const [reasonId] = useState(() => reason?.id ?? createRecordId());
+  const draftKey = `reason:${reason?.id ?? "new"}`;
+  const editor = useDraftForm({
+    draftKey,
+    schema: reasonFormSchema,
+    defaultValues: { text: reason?.text ?? "" },
+    onSave: ({ text }) => saveReasonText(reasonId, text),
+    onSaved: navigation.goBack,
+  });
+
+  const [handleDelete] = useAsyncAction(async () => {
+    await deleteRecordWithUndo("Reason", reason, "Reason deleted");
+    await removeDraft(draftKey);
+    navigation.goBack();
+  }, "That couldn't be deleted. Please try again.");
+
+  return (
+    <EditorScreen title={title} editor={editor}>
+      <FormTextField
+        control={editor.form.control}
+        name="text"
+        label="Your reason"
+        placeholder="What do you want to remember when it's hard?"
+        autoFocus={!reason}
+        minLineCount={4}
+        characterLimit={LIMITS.reasonLength}
+      />
+      {reason ? (
+        <Button
+          variant="outline"
+          color="danger"
+          icon="trash-outline"
+          label="Delete reason"
+          onPress={handleDelete}
+        />
+      ) : (
+        <NoticeCard
+          icon="bulb"
+          color="primary"
+          title="Small and specific is enough"
+          message="Who is this for? What do you want back? How would you like tomorrow morning to feel?"
+        />
+      )}
+    </EditorScreen>
+  );
+};
+
+export default ReasonForm;

@@ -1,0 +1,28 @@
+import { memo, useId } from "react";
+import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
+import { colors } from "../../../constants/theme";
+
+const BreathingDisc = () => {
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
+      <Defs>
+        <RadialGradient
+          id={gradientId}
+          cx={0}
+          cy={-10}
+          r={44}
+          gradientUnits="userSpaceOnUse"
+        >
+          <Stop offset={0} stopColor={colors.secondaryLight} />
+          <Stop offset={0.7} stopColor={colors.secondaryDeep} />
+        </RadialGradient>
+      </Defs>
+      <Circle r={46} fill={colors.secondaryDeep} opacity={0.07} />
+      <Circle r={39.5} fill={colors.secondaryDeep} opacity={0.14} />
+      <Circle r={33} fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+};
+
+export default memo(BreathingDisc);

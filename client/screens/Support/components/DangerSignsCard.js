@@ -1,0 +1,52 @@
+import { StyleSheet } from "react-native";
+import { AppText, Button, Card, Stack } from "../../../components";
+import { callNumber } from "../callNumber";
+
+const DANGER_SIGNS = [
+  "A seizure or fit",
+  "Seeing or hearing things that aren't there",
+  "Confusion, unsteadiness or double vision",
+  "Fever or a racing heart",
+  "Severe shaking or repeated vomiting",
+];
+
+/** `emergencyNumber` is undefined in a region that has no entry in helplines.json. */
+const DangerSignsCard = ({ emergencyNumber }) => (
+  <Card>
+    <AppText variant="heading" role="heading">
+      Get emergency help for
+    </AppText>
+    <Stack gap="xs">
+      {DANGER_SIGNS.map((sign) => (
+        <Stack key={sign} isRow gap="sm" style={styles.sign}>
+          <AppText variant="bodyBold" color="primary" aria-hidden>
+            •
+          </AppText>
+          <AppText style={styles.signText}>{sign}</AppText>
+        </Stack>
+      ))}
+    </Stack>
+    <AppText variant="small">
+      These can begin within hours of the last drink, or as late as ten days
+      after it.
+    </AppText>
+    {emergencyNumber ? (
+      <Button
+        icon="call"
+        label={`Call ${emergencyNumber}`}
+        onPress={() => callNumber(emergencyNumber)}
+      />
+    ) : (
+      <AppText variant="bodyBold" color="primary">
+        Call your local emergency number straight away.
+      </AppText>
+    )}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  sign: { alignItems: "flex-start" },
+  signText: { flex: 1 },
+});
+
+export default DangerSignsCard;

@@ -2,6 +2,10 @@ import { StyleSheet, View } from "react-native";
 import { ScreenFrame, SegmentedControl } from "../../components";
 import { spacing } from "../../constants/theme";
 import InsightsView from "../Insights/InsightsView";
+import DiscreetGate from "./components/DiscreetGate";
+import ProgressView from "./components/ProgressView";
+import TimelineView from "./components/TimelineView";
+import { useJourneyVisit } from "./useJourneyVisit";
 
 const SEGMENTS = [
   { value: "progress", label: "Progress" },
@@ -12,17 +16,23 @@ const SEGMENTS = [
 /** `route.params.segment` is the `value` of the selected segment. */
 const JourneyScreen = ({ navigation, route }) => {
   const segment = route.params?.segment ?? "progress";
+  useJourneyVisit();
+
   return (
     <ScreenFrame isTabRoot title="Journey">
-      <View style={styles.segments}>
-        <SegmentedControl
-          label="Journey sections"
-          options={SEGMENTS}
-          value={segment}
-          onChange={(value) => navigation.setParams({ segment: value })}
-        />
-      </View>
-      {segment === "insights" && <InsightsView />}
+      <DiscreetGate>
+        <View style={styles.segments}>
+          <SegmentedControl
+            label="Journey sections"
+            options={SEGMENTS}
+            value={segment}
+            onChange={(value) => navigation.setParams({ segment: value })}
+          />
+        </View>
+        {segment === "progress" && <ProgressView />}
+        {segment === "timeline" && <TimelineView />}
+        {segment === "insights" && <InsightsView />}
+      </DiscreetGate>
     </ScreenFrame>
   );
 };

@@ -1,0 +1,23 @@
+import { useState } from "react";
+import { ScreenFrame } from "../../components";
+import DayCalendarView from "./components/DayCalendarView";
+import DiscreetGate from "./components/DiscreetGate";
+
+/** Opens on the month that starts on `route.params.monthStartDate`. */
+const DayCalendarScreen = ({ route }) => {
+  const [monthStartDate, setMonthStartDate] = useState(
+    route.params.monthStartDate,
+  );
+  return (
+    <ScreenFrame title="Calendar">
+      <DiscreetGate>
+        <DayCalendarView
+          monthStartDate={monthStartDate}
+          onChangeMonth={setMonthStartDate}
+        />
+      </DiscreetGate>
+    </ScreenFrame>
+  );
+};
+
+export default DayCalendarScreen;

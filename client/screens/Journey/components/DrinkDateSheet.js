@@ -1,0 +1,67 @@
+import { StyleSheet } from "react-native";
+import { AppText, Button, Card, Sheet, Stack } from "../../../components";
+import { filterDrinkDaysByDate } from "../../../domain/dayStatuses";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useToday } from "../../../hooks/useToday";
+import { useRecordStore } from "../../../stores/recordStore";
+import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
+import { formatRelativeDate } from "../../../utils/format";
+
+/** Lists the DrinkDay records of `date`. Two devices can each have logged one. */
+const DrinkDateSheet = ({ date, onEdit, onClose }) => {
+  const today = useToday();
+  const profile = useRecordStore((state) => state.profile);
+  const drinkDays = useRecordStore((state) => state.drinkDays);
+
+  const [handleRemove] = useAsyncAction(async (drinkDay) => {
+    await deleteRecordWithUndo("DrinkDay", drinkDay, "Drinking day removed.");
+    onClose();
+  }, "That couldn't be removed. Please try again.");
+
+  const renderDrinkDay = (drinkDay) => (
+    <Card key={drinkDay.id} tone="tertiary">
+      <Stack gap="xs">
+        <AppText variant="label" color="tertiary">
+          Drinking day
+        </AppText>
+        <AppText variant="heading">
+          {drinkDay.resetStreak
+            ? "The count restarted"
+            : "The count carried on"}
+        </AppText>
+        {Boolean(drinkDay.note) && <AppText>{drinkDay.note}</AppText>}
+      </Stack>
+      <Stack isRow isWrapping gap="sm">
+        <Button
+          variant="outline"
+          color="danger"
+          icon="trash-outline"
+          label="Remove"
+          onPress={() => handleRemove(drinkDay)}
+          style={styles.action}
+        />
+        <Button
+          variant="outline"
+          icon="create-outline"
+          label="Edit"
+          onPress={() => onEdit(drinkDay.id)}
+          style={styles.action}
+        />
+      </Stack>
+    </Card>
+  );
+
+  return (
+    <Sheet title={formatRelativeDate(date, today)} onClose={onClose}>
+      {filterDrinkDaysByDate({ profile, drinkDays, date, today }).map(
+        renderDrinkDay,
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: "45%" },
+});
+
+export default DrinkDateSheet;

@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef } from "react";
+import {
+  AppText,
+  Button,
+  EmptyState,
+  ListSection,
+  ScrollContent,
+  SwitchRow,
+} from "../../../components";
+import { listBadges } from "../../../domain/milestones";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useProgress } from "../../../hooks/useProgress";
+import { useEntitlementStore } from "../../../stores/entitlementStore";
+import { shareMilestoneCard } from "../../../stores/milestoneCards";
+import { useRecordStore } from "../../../stores/recordStore";
+import { formatMoney } from "../../../utils/format";
+import MilestoneCard from "./MilestoneCard";
+
+const MilestoneCardView = ({ dayCount, isMoneyShown, onChangeMoneyShown }) => {
+  const navigation = useNavigation();
+  const progress = useProgress();
+  const currency = useRecordStore((state) => state.profile.currency);
+  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const cardRef = useRef(null);
+  const [handleShare, isSharing] = useAsyncAction(
+    () => shareMilestoneCard(cardRef),
+    "The card couldn't be shared. Please try again.",
+  );
+
+  const badge = listBadges(progress).find(
+    (candidate) => candidate.dayCount === dayCount,
+  );
+  // A start date corrected on another device can remove the badge while this is open.
+  if (!badge?.earnedDate) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="ribbon-outline"
+          title="This badge is still ahead"
+          message="Its card will be ready on the day you reach it."
+        />
+      </ScrollContent>
+    );
+  }
+
+  const hasMoney = progress.moneySaved > 0;
+  const moneyText =
+    hasMoney && isMoneyShown
+      ? `${formatMoney(progress.moneySaved, currency)} kept so far`
+      : null;
+
+  return (
+    <ScrollContent>
+      <MilestoneCard ref={cardRef} badge={badge} moneyText={moneyText} />
+      {hasMoney && (
+        <ListSection>
+          <SwitchRow
+            icon="wallet-outline"
+            title="Show money kept"
+            isOn={isMoneyShown}
+            onChange={onChangeMoneyShown}
+          />
+        </ListSection>
+      )}
+      {isPremium ? (
+        <Button
+          icon="share-outline"
+          label="Share"
+          isLoading={isSharing}
+          onPress={handleShare}
+        />
+      ) : (
+        <Button
+          icon="lock-closed"
+          label="Share with Premium"
+          onPress={() => navigation.navigate("Paywall")}
+        />
+      )}
+      <AppText variant="small" align="center">
+        Only this picture is shared, and only with whoever you choose.
+      </AppText>
+    </ScrollContent>
+  );
+};
+
+export default MilestoneCardView;

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { ListRow, ListSection, ScrollContent } from "../../../components";
+import { spacing } from "../../../constants/theme";
+import { useProgress } from "../../../hooks/useProgress";
+import BadgeGrid from "./BadgeGrid";
+import MoneySavedTile from "./MoneySavedTile";
+import RunTile from "./RunTile";
+import YearDotsCard from "./YearDotsCard";
+
+const ProgressView = () => {
+  const navigation = useNavigation();
+  const progress = useProgress();
+
+  return (
+    <ScrollContent>
+      <YearDotsCard progress={progress} />
+      <View style={styles.tiles}>
+        <MoneySavedTile progress={progress} />
+        <RunTile progress={progress} />
+      </View>
+      <BadgeGrid progress={progress} />
+      <ListSection title="History">
+        <ListRow
+          icon="pulse-outline"
+          color="secondary"
+          title="Cravings"
+          description="When they came, and what helped"
+          onPress={() => navigation.navigate("Urges")}
+        />
+        <ListRow
+          icon="calendar-clear-outline"
+          color="tertiary"
+          title="Drinking days"
+          description="Look back, edit or remove"
+          onPress={() => navigation.navigate("DrinkDays")}
+        />
+      </ListSection>
+    </ScrollContent>
+  );
+};
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+});
+
+export default ProgressView;

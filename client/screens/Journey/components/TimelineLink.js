@@ -1,0 +1,28 @@
+import { StyleSheet } from "react-native";
+import { AppText, Icon, PressableBox } from "../../../components";
+import { sizes, spacing } from "../../../constants/theme";
+
+const TimelineLink = ({ label, color = "muted", onPress }) => (
+  <PressableBox label={label} onPress={onPress} style={styles.link}>
+    <AppText
+      variant={color === "muted" ? "small" : "smallBold"}
+      color={color}
+      style={styles.label}
+    >
+      {label}
+    </AppText>
+    <Icon name="chevron-forward" color={color} size={sizes.iconSmall} />
+  </PressableBox>
+);
+
+const styles = StyleSheet.create({
+  link: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs / 2,
+  },
+  label: { flexShrink: 1 },
+});
+
+export default TimelineLink;

@@ -1,13 +1,13 @@
 import { EmptyState, ScrollContent } from "../../../components";
+import { useIsDiscreet } from "../../../hooks/useIsDiscreet";
 import {
   revealJourney,
   useJourneyVisitStore,
 } from "../../../stores/journeyVisitStore";
-import { useSettingsStore } from "../../../stores/settingsStore";
 
 /** In discreet mode, mounts `children` only after "Show" is tapped in this visit to Journey. */
 const DiscreetGate = ({ children }) => {
-  const isDiscreet = useSettingsStore((state) => state.discreetMode);
+  const isDiscreet = useIsDiscreet();
   const isRevealed = useJourneyVisitStore((state) => state.isRevealed);
 
   if (!isDiscreet || isRevealed) {

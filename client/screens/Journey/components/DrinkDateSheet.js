@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { AppText, Button, Card, Sheet, Stack } from "../../../components";
 import { filterDrinkDaysByDate } from "../../../domain/dayStatuses";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useProfile } from "../../../hooks/useProfile";
 import { useToday } from "../../../hooks/useToday";
 import { useRecordStore } from "../../../stores/recordStore";
 import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
@@ -10,7 +11,7 @@ import { formatRelativeDate } from "../../../utils/format";
 /** Lists the DrinkDay records of `date`. Two devices can each have logged one. */
 const DrinkDateSheet = ({ date, onEdit, onClose }) => {
   const today = useToday();
-  const profile = useRecordStore((state) => state.profile);
+  const profile = useProfile();
   const drinkDays = useRecordStore((state) => state.drinkDays);
 
   const [handleRemove] = useAsyncAction(async (drinkDay) => {

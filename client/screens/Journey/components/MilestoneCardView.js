@@ -10,17 +10,17 @@ import {
 } from "../../../components";
 import { listBadges } from "../../../domain/milestones";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useProfile } from "../../../hooks/useProfile";
 import { useProgress } from "../../../hooks/useProgress";
 import { useEntitlementStore } from "../../../stores/entitlementStore";
 import { shareMilestoneCard } from "../../../stores/milestoneCards";
-import { useRecordStore } from "../../../stores/recordStore";
 import { formatMoney } from "../../../utils/format";
 import MilestoneCard from "./MilestoneCard";
 
 const MilestoneCardView = ({ dayCount, isMoneyShown, onChangeMoneyShown }) => {
   const navigation = useNavigation();
   const progress = useProgress();
-  const currency = useRecordStore((state) => state.profile.currency);
+  const { currency } = useProfile();
   const isPremium = useEntitlementStore((state) => state.isPremium);
   const cardRef = useRef(null);
   const [handleShare, isSharing] = useAsyncAction(

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useRecordStore } from "../../../stores/recordStore";
+import { useProfile } from "../../../hooks/useProfile";
 import { formatMoney } from "../../../utils/format";
 import MoneySavedSheet from "./MoneySavedSheet";
 import StatTile from "./StatTile";
 
 const MoneySavedTile = ({ progress }) => {
   const navigation = useNavigation();
-  const profile = useRecordStore((state) => state.profile);
+  const profile = useProfile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const handleEditSpend = () => {

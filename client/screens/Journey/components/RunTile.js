@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { findLongestRun } from "../../../domain/runs";
-import { useRecordStore } from "../../../stores/recordStore";
+import { useProfile } from "../../../hooks/useProfile";
 import { formatCount } from "../../../utils/format";
 import StatTile from "./StatTile";
 
@@ -24,7 +24,7 @@ const describeLongestRun = (progress) => {
 /** The longest run, or the total of free days for the cut_down goal, which does not aim at a run. */
 const RunTile = ({ progress }) => {
   const navigation = useNavigation();
-  const goalType = useRecordStore((state) => state.profile.goalType);
+  const { goalType } = useProfile();
   const describeProgress =
     goalType === "cut_down" ? describeFreeDays : describeLongestRun;
   return (

@@ -1,1 +1,5 @@
-export const JOURNAL_ROUTES = [];
+import JournalEditorScreen from "./JournalEditorScreen";
+
+export const JOURNAL_ROUTES = [
+  { name: "JournalEditor", component: JournalEditorScreen },
+];

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { AppText, Button, Stack } from "../../../components";
+import {
+  FREE_ENTRY_LIMIT,
+  getRemainingEntryCount,
+} from "../../../domain/journal";
+import { useQuery } from "../../../hooks/useQuery";
+import { useEntitlementStore } from "../../../stores/entitlementStore";
+import { JOURNAL_RECORD_TYPES, loadEntryCount } from "../../../stores/journal";
+import { formatCount } from "../../../utils/format";
+
+const EntryLimitNotice = () => {
+  const navigation = useNavigation();
+  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const { data: entryCount = 0 } = useQuery(
+    loadEntryCount,
+    null,
+    JOURNAL_RECORD_TYPES,
+  );
+  const remainingCount = getRemainingEntryCount({ entryCount, isPremium });
+
+  if (remainingCount === null) {
+    return null;
+  }
+  return (
+    <Stack isRow isWrapping gap={null} style={styles.notice}>
+      <AppText variant="small">
+        {remainingCount > 0
+          ? `${formatCount(remainingCount, "free entry", "free entries")} left`
+          : `All ${FREE_ENTRY_LIMIT} free entries used`}
+      </AppText>
+      <Button
+        variant="text"
+        color="primary"
+        label="See plans"
+        onPress={() => navigation.navigate("Paywall")}
+      />
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { justifyContent: "space-between" },
+});
+
+export default EntryLimitNotice;

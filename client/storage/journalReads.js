@@ -1,0 +1,76 @@
+// A journal filter is `{ searchText, tag, start, end }`. Each field is optional, and `end` is exclusive.
+import { listSearchTerms } from "../domain/journal";
+import { getSum, groupItems } from "../domain/statistics";
+import { getTagKey } from "../domain/text";
+import { selectRecords } from "./recordReads";
+
+/** Returns a Map from tag key to `{ tag, entryCount }` rows, because SQLite folds the case of ASCII only. */
+const readTagSpellings = async (connection) =>
+  groupItems(
+    await connection.getAllAsync(
+      "SELECT tag, entry_count AS entryCount FROM journal_tags ORDER BY entry_count DESC, tag",
+    ),
+    ({ tag }) => getTagKey(tag),
+  );
+
+/** Returns the most frequent spelling of each tag in use, most frequent tag first. */
+export const readJournalTags = async (connection) =>
+  [...(await readTagSpellings(connection)).values()]
+    .map((rows) => ({
+      tag: rows[0].tag,
+      entryCount: getSum(rows.map((row) => row.entryCount)),
+    }))
+    .sort((first, second) => second.entryCount - first.entryCount)
+    .map(({ tag }) => tag);
+
+const buildWhereClause = async (
+  connection,
+  { searchText = "", tag, start, end },
+) => {
+  const conditions = ["type = 'JournalEntry'", "deleted = 0"];
+  const parameters = [];
+  const addCondition = (condition, ...values) => {
+    conditions.push(condition);
+    parameters.push(...values);
+  };
+
+  if (start) {
+    addCondition("date >= ? AND date < ?", start, end);
+  }
+  for (const term of listSearchTerms(searchText)) {
+    addCondition("instr(search_text, ?) > 0", term);
+  }
+  if (tag) {
+    const rows = (await readTagSpellings(connection)).get(getTagKey(tag)) ?? [];
+    addCondition(
+      `EXISTS (SELECT 1 FROM json_each(body, '$.tags')
+               WHERE value IN (SELECT value FROM json_each(?)))`,
+      JSON.stringify(rows.map((row) => row.tag)),
+    );
+  }
+  return { sql: `WHERE ${conditions.join(" AND ")}`, parameters };
+};
+
+/** Returns one page of the entries that match `filter`, by `date` and then `createdAt`, latest first. */
+export const readJournalPage = async (
+  connection,
+  { limit, offset, ...filter },
+) => {
+  const where = await buildWhereClause(connection, filter);
+  return selectRecords(
+    connection,
+    `SELECT body FROM records ${where.sql}
+     ORDER BY date DESC, body ->> 'createdAt' DESC, id LIMIT ? OFFSET ?`,
+    [...where.parameters, limit, offset],
+  );
+};
+
+/** Returns `{ date, entryCount, moodTotal }` for each date with an entry that matches `filter`. */
+export const readDailyMoods = async (connection, filter) => {
+  const where = await buildWhereClause(connection, filter);
+  return connection.getAllAsync(
+    `SELECT date, count(*) AS entryCount, sum(body ->> 'mood') AS moodTotal
+     FROM records ${where.sql} GROUP BY date`,
+    where.parameters,
+  );
+};

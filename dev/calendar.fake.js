@@ -1,1 +1,78 @@
-export const createCalendarFake = () => ({});
+import {
+  addDays,
+  createLocalInstant,
+  getLocalDate,
+} from "../client/domain/dates";
+import { defineMode, setMode } from "./fakeModes";
+
+/** In the two "will-" modes the user has not been asked yet. */
+const getCalendarMode = defineMode("calendar", [
+  "will-grant",
+  "will-deny",
+  "granted",
+  "denied",
+  "empty",
+  "failing",
+]);
+
+const PERMISSIONS_BY_MODE = {
+  "will-grant": "undetermined",
+  "will-deny": "undetermined",
+  denied: "denied",
+};
+
+const ANSWERS_BY_MODE = { "will-grant": "granted", "will-deny": "denied" };
+
+/** `dayOffset` counts from today. */
+const SAMPLE_EVENTS = [
+  { id: "101", title: "Barber", dayOffset: 1, time: "12:30" },
+  { id: "102", title: "Priya and Tom's wedding", dayOffset: 2, time: "14:00" },
+  { id: "103", title: "Public holiday", dayOffset: 4, time: null },
+  {
+    id: "104",
+    title: "Pub quiz",
+    dayOffset: 11,
+    time: "20:00",
+    isRecurring: true,
+  },
+  {
+    id: "104",
+    title: "Pub quiz",
+    dayOffset: 18,
+    time: "20:00",
+    isRecurring: true,
+  },
+];
+
+const getPermission = async () =>
+  PERMISSIONS_BY_MODE[getCalendarMode()] ?? "granted";
+
+const listEvents = async (startInstant, endInstant) => {
+  const mode = getCalendarMode();
+  if (mode === "empty") {
+    return [];
+  }
+  if (mode !== "granted") {
+    throw new Error(`listEvents failed in the calendar mode "${mode}"`);
+  }
+  return SAMPLE_EVENTS.map(({ dayOffset, ...event }) => ({
+    isRecurring: false,
+    ...event,
+    date: addDays(getLocalDate(Date.now()), dayOffset),
+  })).filter(({ date, time }) => {
+    const instant = createLocalInstant(date, time ?? "00:00");
+    return instant >= startInstant && instant <= endInstant;
+  });
+};
+
+export const createCalendarFake = () => ({
+  getPermission,
+  requestPermission: () => {
+    const mode = getCalendarMode();
+    setMode("calendar", ANSWERS_BY_MODE[mode] ?? mode);
+    return getPermission();
+  },
+  listEvents,
+  // Stands in for a user who allows access there. The app notices on resume.
+  openSettings: async () => setMode("calendar", "granted"),
+});

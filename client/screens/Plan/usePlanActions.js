@@ -1,0 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
+import { getNightDate } from "../../domain/dates";
+import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { openDrinkDaySheet } from "../../stores/drinkDaySheetStore";
+import { setPlanStatus } from "../../stores/plans";
+import { deleteRecordWithUndo } from "../../utils/deleteRecordWithUndo";
+import { showUndoToast } from "../../utils/toast";
+
+const STATUS_MESSAGES = {
+  done: "You saw it through.",
+  skipped: "Plan skipped.",
+  upcoming: "Plan reopened.",
+};
+
+export const usePlanActions = (plan) => {
+  const navigation = useNavigation();
+
+  const [changeStatus] = useAsyncAction(async (status) => {
+    await setPlanStatus(plan, status);
+    showUndoToast(STATUS_MESSAGES[status], () =>
+      setPlanStatus(plan, plan.status),
+    );
+  });
+
+  // The evening took place, so the plan is done. The drinking day is a record of its own.
+  const [reportDrink] = useAsyncAction(async () => {
+    await setPlanStatus(plan, "done");
+    openDrinkDaySheet({ date: getNightDate(plan.at) });
+  });
+
+  const [deletePlan] = useAsyncAction(async () => {
+    await deleteRecordWithUndo("Plan", plan, "Plan deleted.");
+    navigation.goBack();
+  }, "That couldn't be deleted. Please try again.");
+
+  return { changeStatus, reportDrink, deletePlan };
+};

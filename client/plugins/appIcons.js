@@ -15,7 +15,7 @@ const createAlternateIcon = (name, androidOptions) => {
 
 /** The `plugins` entry of the app config. Paths are relative to `client/`. */
 const APP_ICON_PLUGIN = [
-  "expo-alternate-app-icons",
+  "./plugins/withAppIcons.js",
   [
     createAlternateIcon("Daybreak"),
     createAlternateIcon("Blush"),

@@ -1,0 +1,33 @@
+import { SunriseScreen } from "../../components";
+import { useEntitlementStore } from "../../stores/entitlementStore";
+import ActivePlanSection from "./components/ActivePlanSection";
+import BenefitList from "./components/BenefitList";
+import LegalSection from "./components/LegalSection";
+import PaywallHero from "./components/PaywallHero";
+import ProductSection from "./components/ProductSection";
+
+const HERO_HEIGHT = 228;
+
+const PaywallScreen = ({ navigation }) => {
+  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const handleClose = () => navigation.goBack();
+
+  return (
+    <SunriseScreen
+      heroHeight={HERO_HEIGHT}
+      sunElevation={isPremium ? 0.8 : 0.4}
+      sunPosition={0.8}
+      hero={<PaywallHero isPremium={isPremium} onClose={handleClose} />}
+    >
+      <BenefitList />
+      {isPremium ? (
+        <ActivePlanSection onClose={handleClose} />
+      ) : (
+        <ProductSection />
+      )}
+      <LegalSection onOpenRoute={(name) => navigation.navigate(name)} />
+    </SunriseScreen>
+  );
+};
+
+export default PaywallScreen;

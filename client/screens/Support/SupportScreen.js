@@ -15,7 +15,7 @@ const SupportScreen = () => {
         message="If you drink heavily most days, or feel shaky, sweaty, anxious or sleepless without a drink, see a doctor before you stop. Withdrawal can kill, and a doctor can help you stop safely."
       />
       <DangerSignsCard emergencyNumber={region?.emergency.number} />
-      {region ? (
+      {region && (
         <ListSection
           title={`Someone to talk to · ${region.name}`}
           footer="These numbers follow your phone's region. If you are abroad, call the local emergency number."
@@ -24,13 +24,12 @@ const SupportScreen = () => {
             <HelplineRow key={helpline.number} helpline={helpline} />
           ))}
         </ListSection>
-      ) : (
-        <NoticeCard
-          icon="chatbubbles"
-          title="Someone to talk to"
-          message="A doctor, pharmacist or your local health service can help you stop safely, and tell you about alcohol helplines near you."
-        />
       )}
+      <NoticeCard
+        icon="medkit"
+        title="Help near you"
+        message="A doctor, a pharmacist or your local health service can tell you about alcohol services and helplines where you live."
+      />
       <AppText variant="small">
         Morrow is not medical care. This guidance draws on Alcohol Change UK,
         Drinkaware and the NHS.

@@ -5,7 +5,7 @@ import { callNumber } from "../callNumber";
 const DANGER_SIGNS = [
   "A seizure or fit",
   "Seeing or hearing things that aren't there",
-  "Confusion, unsteadiness or double vision",
+  "Confusion, unsteadiness or vision problems",
   "Fever or a racing heart",
   "Severe shaking or repeated vomiting",
 ];
@@ -38,7 +38,7 @@ const DangerSignsCard = ({ emergencyNumber }) => (
       />
     ) : (
       <AppText variant="bodyBold" color="primary">
-        Call your local emergency number straight away.
+        Call your local emergency number straight away. In the EU it is 112.
       </AppText>
     )}
   </Card>

@@ -1,1 +1,9 @@
-export const createScreenPrivacyFake = () => ({});
+export const createScreenPrivacyFake = () => {
+  const fake = {
+    isProtected: false,
+    setProtection: async (isEnabled) => {
+      fake.isProtected = isEnabled;
+    },
+  };
+  return fake;
+};

@@ -1,0 +1,11 @@
+import { StyleSheet, View } from "react-native";
+import BrandScreen from "./BrandScreen";
+
+/** Drawn while the app is away, so the first frame after a resume holds no content either. */
+const AppSwitcherCover = () => (
+  <View aria-modal style={StyleSheet.absoluteFill}>
+    <BrandScreen />
+  </View>
+);
+
+export default AppSwitcherCover;

@@ -1,11 +1,11 @@
-import { useSettingsStore } from "../stores/settingsStore";
+import { useIsDiscreet } from "../hooks/useIsDiscreet";
 import { formatDate } from "../utils/format";
 import OptionCard from "./OptionCard";
 import Stack from "./Stack";
 
 /** Two radio cards for `options`, each `{ date, description }`. Discreet mode shows only their order. */
 const StartDateChoice = ({ options, value, onChange }) => {
-  const isDiscreet = useSettingsStore((state) => state.discreetMode);
+  const isDiscreet = useIsDiscreet();
 
   const getTitle = (date) => {
     if (!isDiscreet) {

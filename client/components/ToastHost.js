@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { colors, radii, sizes, spacing } from "../constants/theme";
+import { BREATHING_SHORTCUT_CLEARANCE } from "../hooks/useScrollPadding";
 import AppText from "./AppText";
 import Button from "./Button";
 import Icon from "./Icon";
@@ -32,11 +33,13 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
-  // The offset keeps the toast below the header, so Back and Save stay reachable.
+  // The offset clears the tab bar and the breathing shortcut, and leaves the header and day count visible.
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + sizes.touchTarget + spacing.lg}
+      position="bottom"
+      bottomOffset={insets.bottom + sizes.tabBar + BREATHING_SHORTCUT_CLEARANCE}
+      keyboardOffset={0}
     />
   );
 };

@@ -54,6 +54,7 @@ export const illustrationColors = {
   sun: ["#FEF3C7", colors.primary],
   hills: ["#3A2A4A", "#171A36", colors.page],
   medal: [colors.primaryLight, "#E08A00"],
+  breathingDisc: [colors.secondaryLight, colors.secondaryDeep, "#0C8FD3"],
   medalRim: "#7C4A03",
   medalText: "#3B2203",
 };

@@ -7,7 +7,7 @@ import { useSaveForm } from "./useSaveForm";
  * `useSaveForm` with its values stored under `draftKey` on each change and restored on mount.
  * Render the fields once `isReady`. `defaultValues` is JSON and is read once, so a record that
  * changes while the editor is open never overwrites its text. `onSaved` runs after the
- * record is saved and its draft is removed.
+ * record is saved and its draft is removed. A `draftKey` that ends with a record's id is removed with that record.
  */
 export const useDraftForm = ({
   draftKey,
@@ -28,7 +28,7 @@ export const useDraftForm = ({
     onSave: async (values) => {
       await onSave(values);
       await removeDraft(draftKey);
-      onSaved();
+      onSaved(values);
     },
   });
   const { reset, subscribe } = form;

@@ -5,8 +5,8 @@ import {
   getUsualSpendFormValues,
   hasWithdrawalRisk,
 } from "../../domain/usualSpend";
+import { useDraftForm } from "../../hooks/useDraftForm";
 import { useProfile } from "../../hooks/useProfile";
-import { useSaveForm } from "../../hooks/useSaveForm";
 import { updateProfile } from "../../stores/profile";
 import { getLocale } from "../../utils/locale";
 import SpendPreviewCard from "./components/SpendPreviewCard";
@@ -22,11 +22,12 @@ const UsualSpendScreen = ({ navigation, route }) => {
     currency,
     decimalSeparator: getLocale().decimalSeparator,
   });
-  const editor = useSaveForm({
+  const editor = useDraftForm({
+    draftKey: "usual-spend",
     schema,
     defaultValues: getUsualSpendFormValues(profile, getLocale()),
-    onSave: async (fields) => {
-      await updateProfile(fields);
+    onSave: updateProfile,
+    onSaved: (fields) => {
       if (hasWithdrawalRisk(fields)) {
         setIsWarningOpen(true);
       } else {

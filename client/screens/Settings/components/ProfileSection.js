@@ -52,6 +52,11 @@ const ProfileSection = () => {
         value={reasonCount === 0 ? "None yet" : formatNumber(reasonCount)}
         onPress={() => navigation.navigate("Reasons")}
       />
+      <ListRow
+        icon="pulse"
+        title="Craving history"
+        onPress={() => navigation.navigate("Urges")}
+      />
     </ListSection>
   );
 };

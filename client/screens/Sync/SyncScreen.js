@@ -1,0 +1,28 @@
+import { useState } from "react";
+import { Screen } from "../../components";
+import { useIsSyncOn } from "../../hooks/useIsSyncOn";
+import SyncAvailabilityGate from "./components/SyncAvailabilityGate";
+import SyncOffView from "./components/SyncOffView";
+import SyncOnView from "./components/SyncOnView";
+
+const SyncScreen = () => {
+  const isSyncOn = useIsSyncOn();
+  const [isCodeVisible, setIsCodeVisible] = useState(false);
+
+  return (
+    <Screen title="Cloud sync">
+      <SyncAvailabilityGate>
+        {isSyncOn ? (
+          <SyncOnView
+            isCodeVisible={isCodeVisible}
+            onChangeCodeVisibility={setIsCodeVisible}
+          />
+        ) : (
+          <SyncOffView onCreateCode={() => setIsCodeVisible(true)} />
+        )}
+      </SyncAvailabilityGate>
+    </Screen>
+  );
+};
+
+export default SyncScreen;

@@ -1,5 +1,15 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { requireNativeModule } from "expo";
+import { defaultDatabaseDirectory, openDatabaseAsync } from "expo-sqlite";
+import { Platform } from "react-native";
 
 export const createDatabaseService = () => ({
-  openConnection: () => openDatabaseAsync("morrow.db"),
+  openConnection: async () => {
+    // On Android the manifest excludes all app data (plugins/withAndroidBackupRules.js).
+    if (Platform.OS === "ios") {
+      await requireNativeModule("BackupExclusion").createExcludedDirectory(
+        defaultDatabaseDirectory,
+      );
+    }
+    return openDatabaseAsync("morrow.db");
+  },
 });

@@ -105,21 +105,15 @@ const parseEntry = ({ type, index, value }) => {
   if (!parsedRecord.success) {
     throw createError(v.getDotPath(parsedRecord.issues[0]));
   }
-  const { updatedAt, ...fields } = parsedRecord.output;
+  const { updatedAt, ...record } = parsedRecord.output;
   const parsedTimestamp = v.safeParse(timestampSchema, updatedAt);
   if (!parsedTimestamp.success) {
     throw createError("updatedAt");
   }
-  if (type === "Profile" && fields.runStartDate < EARLIEST_START_DATE) {
+  if (type === "Profile" && record.runStartDate < EARLIEST_START_DATE) {
     throw createError("runStartDate");
   }
-  const id = fields.id.toLowerCase();
-  return {
-    type,
-    id,
-    record: { ...fields, id },
-    updatedAt: parsedTimestamp.output,
-  };
+  return { type, id: record.id, record, updatedAt: parsedTimestamp.output };
 };
 
 /**

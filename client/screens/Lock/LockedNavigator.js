@@ -32,7 +32,7 @@ const reopenBreathingAfterUnlock = ({ isLocked }, previousState) => {
   if (
     previousState.isLocked &&
     !isLocked &&
-    lockedNavigation.ref.getCurrentRoute().name === "Craving"
+    lockedNavigation.ref.current?.getCurrentRoute()?.name === "Craving"
   ) {
     openBreathingStep();
   }

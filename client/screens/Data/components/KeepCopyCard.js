@@ -3,19 +3,19 @@ import { useEffect } from "react";
 import { Button, NoticeCard } from "../../../components";
 import { isCopyReminderDue } from "../../../domain/copyReminder";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useProfile } from "../../../hooks/useProfile";
 import { useToday } from "../../../hooks/useToday";
 import {
   dismissCopyReminder,
   refreshCopyReminder,
   useCopyReminderStore,
 } from "../../../stores/copyReminderStore";
-import { useRecordStore } from "../../../stores/recordStore";
 import { useSettingsStore } from "../../../stores/settingsStore";
 
 const KeepCopyCard = () => {
   const navigation = useNavigation();
   const today = useToday();
-  const profile = useRecordStore((state) => state.profile);
+  const profile = useProfile();
   const isSyncEnabled = useSettingsStore((state) => state.syncEnabled);
   const isDue = useCopyReminderStore(
     (state) =>

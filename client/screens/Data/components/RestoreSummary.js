@@ -9,7 +9,7 @@ import {
 } from "../../../components";
 import StartDateChoice from "../../../components/StartDateChoice";
 import { getEarlierDate, getLocalDate } from "../../../domain/dates";
-import { useRecordStore } from "../../../stores/recordStore";
+import { useProfile } from "../../../hooks/useProfile";
 import { formatCount, formatDate, formatNumber } from "../../../utils/format";
 
 const TYPE_ROWS = [
@@ -59,7 +59,7 @@ const RestoreSummary = ({
 }) => {
   const { summary, exportedAt } = preview;
   const { fileStartDate, hasStartDateConflict, hasChanges } = summary;
-  const localStartDate = useRecordStore((state) => state.profile?.runStartDate);
+  const localStartDate = useProfile()?.runStartDate;
   const [startDate, setStartDate] = useState(
     initialStartDate ??
       getEarlierDate(fileStartDate, localStartDate ?? fileStartDate),

@@ -1,12 +1,10 @@
 import { SwitchRow } from "../../../components";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
-import {
-  updateSettings,
-  useSettingsStore,
-} from "../../../stores/settingsStore";
+import { useIsDiscreet } from "../../../hooks/useIsDiscreet";
+import { updateSettings } from "../../../stores/settingsStore";
 
 const DiscreetModeRow = () => {
-  const isOn = useSettingsStore((state) => state.discreetMode);
+  const isOn = useIsDiscreet();
   const [handleChange] = useAsyncAction((discreetMode) =>
     updateSettings({ discreetMode }),
   );

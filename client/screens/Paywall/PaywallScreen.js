@@ -1,4 +1,6 @@
+import { StyleSheet, View } from "react-native";
 import { SunriseScreen } from "../../components";
+import { spacing } from "../../constants/theme";
 import { useEntitlementStore } from "../../stores/entitlementStore";
 import ActivePlanSection from "./components/ActivePlanSection";
 import BenefitList from "./components/BenefitList";
@@ -19,7 +21,9 @@ const PaywallScreen = ({ navigation }) => {
       sunPosition={0.8}
       hero={<PaywallHero isPremium={isPremium} onClose={handleClose} />}
     >
-      <BenefitList />
+      <View style={styles.benefits}>
+        <BenefitList />
+      </View>
       {isPremium ? (
         <ActivePlanSection onClose={handleClose} />
       ) : (
@@ -29,5 +33,10 @@ const PaywallScreen = ({ navigation }) => {
     </SunriseScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  // The nearest hill has the page's colour, so the list starts on it.
+  benefits: { marginTop: -spacing.md },
+});
 
 export default PaywallScreen;

@@ -23,7 +23,7 @@ const PaywallHero = ({ isPremium, onClose }) => (
 );
 
 const styles = StyleSheet.create({
-  hero: { paddingBottom: 2.5 * spacing.xxl },
+  hero: { paddingBottom: 2 * spacing.xxl + spacing.md },
   actions: { justifyContent: "space-between" },
   heading: { paddingHorizontal: spacing.xs },
 });

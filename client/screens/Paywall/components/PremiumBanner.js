@@ -18,7 +18,7 @@ const getBannerContent = ({ isPremium, entitlement }) => {
   }
   return isEntitlementUnconfirmed(entitlement)
     ? {
-        description: "Paused until the store confirms it",
+        description: "Paused for now",
         actionLabel: "Restore",
       }
     : { description: "Upgrade or restore", actionLabel: "See plans" };

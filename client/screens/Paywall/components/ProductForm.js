@@ -68,6 +68,7 @@ const ProductForm = ({ products }) => {
             title={title}
             description={description}
             value={price}
+            isCompact
             isSelected={id === selectedId}
             onPress={() => pendingRequest === null && setSelectedId(id)}
           />

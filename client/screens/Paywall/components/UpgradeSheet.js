@@ -1,0 +1,62 @@
+import { useEffect } from "react";
+import { Button, HorizonIllustration, Sheet } from "../../../components";
+import { FREE_ENTRY_LIMIT } from "../../../domain/journal";
+import { mainNavigation } from "../../../navigation/navigationActions";
+import { useEntitlementStore } from "../../../stores/entitlementStore";
+import { closeUpgradeSheet } from "../../../stores/upgradeSheetStore";
+import BenefitList from "./BenefitList";
+import LegalSection from "./LegalSection";
+import ProductSection from "./ProductSection";
+import RestoreButton from "./RestoreButton";
+
+const handleOpenRoute = (...request) => {
+  closeUpgradeSheet();
+  mainNavigation.navigate(...request);
+};
+
+/** A widget or shortcut can open the craving flow under the sheet, which must never cover it. */
+const closeOnCravingRoute = () => {
+  if (mainNavigation.ref.getCurrentRoute()?.name === "Craving") {
+    closeUpgradeSheet();
+  }
+};
+
+const UpgradeSheet = () => {
+  const isPremium = useEntitlementStore((state) => state.isPremium);
+
+  useEffect(() => {
+    closeOnCravingRoute();
+    return mainNavigation.ref.addListener("state", closeOnCravingRoute);
+  }, []);
+
+  if (isPremium) {
+    return (
+      <Sheet
+        title="Premium is on"
+        description="Thank you. Write as much as you like."
+        onClose={closeUpgradeSheet}
+      >
+        <HorizonIllustration icon="book-outline" />
+        <Button
+          label="Write an entry"
+          onPress={() => handleOpenRoute("JournalEditor", {})}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      title="Keep writing with Premium"
+      description={`The free journal holds ${FREE_ENTRY_LIMIT} entries. Everything you wrote stays yours to read, edit and export.`}
+      onClose={closeUpgradeSheet}
+    >
+      <BenefitList />
+      <ProductSection />
+      <LegalSection onOpenRoute={handleOpenRoute}>
+        <RestoreButton />
+      </LegalSection>
+    </Sheet>
+  );
+};
+
+export default UpgradeSheet;

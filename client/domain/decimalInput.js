@@ -21,10 +21,10 @@ export const removeCurrencySign = (text) =>
 
 /**
  * Parses a typed number with a point or a comma as its decimal separator, and optional grouping.
- * In "1,200" the separator is read as grouping unless it is the locale's `decimalSeparator`.
+ * In "1,200" the separator is read as grouping unless it occurs in `decimalSeparators`.
  * Returns `{ value, decimalCount }`, or null if `text` is not a number.
  */
-export const parseDecimal = (text, decimalSeparator) => {
+export const parseDecimal = (text, decimalSeparators) => {
   const [, sign, digits] = normalizeDigits(text)
     .trim()
     .match(/^([-−]?)\s*(.*)$/s);
@@ -33,7 +33,9 @@ export const parseDecimal = (text, decimalSeparator) => {
   );
   const plain = digits.match(/^(?=.*\d)(\d*)(?:([.,])(\d*))?$/);
   const match =
-    plain && (!grouped || plain[2] === decimalSeparator) ? plain : grouped;
+    plain && (!grouped || decimalSeparators.includes(plain[2]))
+      ? plain
+      : grouped;
   if (!match) {
     return null;
   }

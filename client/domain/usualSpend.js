@@ -28,12 +28,12 @@ const createAmountSchema = ({
   example,
   maxValue,
   maxDecimalCount,
-  decimalSeparator,
+  decimalSeparators,
 }) =>
   v.pipe(
     v.string(),
     v.rawTransform(({ dataset, addIssue, NEVER }) => {
-      const amount = parseDecimal(dataset.value, decimalSeparator);
+      const amount = parseDecimal(dataset.value, decimalSeparators);
       if (amount) {
         return amount;
       }
@@ -68,7 +68,8 @@ export const createUsualSpendFormSchema = ({ currency, decimalSeparator }) => {
           example: priceDecimalCount === 0 ? "600" : `4${decimalSeparator}50`,
           maxValue: MAX_PRICE,
           maxDecimalCount: priceDecimalCount,
-          decimalSeparator,
+          // With three decimals, either separator in "1,250" is a decimal one.
+          decimalSeparators: priceDecimalCount === 3 ? ".," : decimalSeparator,
         }),
       ),
       drinksPerWeek: createAmountSchema({
@@ -76,14 +77,14 @@ export const createUsualSpendFormSchema = ({ currency, decimalSeparator }) => {
         example: "14",
         maxValue: MAX_DRINKS_PER_WEEK,
         maxDecimalCount: 2,
-        decimalSeparator,
+        decimalSeparators: ".,",
       }),
       unitsPerDrink: createAmountSchema({
         name: "the units",
         example: "2",
         maxValue: MAX_UNITS_PER_DRINK,
         maxDecimalCount: 2,
-        decimalSeparator,
+        decimalSeparators: ".,",
       }),
       gramsPerUnit: v.number(),
     }),

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import * as v from "valibot";
-import { LIMITS, tagSchema } from "../domain/schemas";
+import { tagsSchema } from "../domain/schemas";
 import { getTagKey, removeDuplicateTags } from "../domain/text";
 import Button from "./Button";
 import Chip from "./Chip";
@@ -9,7 +9,13 @@ import FieldError from "./FieldError";
 import Stack from "./Stack";
 import TextField from "./TextField";
 
-/** Chips for `suggestions` and the selected tags in `value`, and a field that adds another. */
+const appendTag = (tags, text) =>
+  text?.trim() ? [...tags, text.trim()] : tags;
+
+/**
+ * Chips for `suggestions` and the selected tags in `value`, and a field that adds another.
+ * Text in the field is already the last item of `value`, so Save and drafts never miss it.
+ */
 const TagPicker = ({
   label,
   inputLabel,
@@ -19,31 +25,19 @@ const TagPicker = ({
   color,
 }) => {
   const [inputText, setInputText] = useState(null);
-  const [error, setError] = useState(null);
-  const tags = removeDuplicateTags([...suggestions, ...value]);
-  const selectedKeys = value.map(getTagKey);
+  const selectedTags = inputText?.trim() ? value.slice(0, -1) : value;
+  const selectedKeys = selectedTags.map(getTagKey);
+  const tags = removeDuplicateTags([...suggestions, ...selectedTags]);
+  const error = v.safeParse(tagsSchema, value).issues?.[0].message;
 
-  const handleChange = (nextTags) => {
-    const isOverLimit = nextTags.length > LIMITS.tagCount;
-    setError(isOverLimit ? `You can choose up to ${LIMITS.tagCount}.` : null);
-    if (!isOverLimit) {
-      onChange(nextTags);
-    }
-    return !isOverLimit;
+  const handleChangeText = (text) => {
+    setInputText(text);
+    onChange(appendTag(selectedTags, text));
   };
 
   const handleAdd = () => {
-    const result = v.safeParse(tagSchema, inputText);
-    if (!result.success) {
-      setError(result.issues[0].message);
-    } else if (handleChange(removeDuplicateTags([...value, result.output]))) {
+    if (!error) {
       setInputText(null);
-    }
-  };
-
-  const handleBlur = () => {
-    if (inputText?.trim()) {
-      handleAdd();
     }
   };
 
@@ -55,7 +49,7 @@ const TagPicker = ({
         color={color}
         options={tags.map((tag) => ({ value: tag, label: tag }))}
         value={tags.filter((tag) => selectedKeys.includes(getTagKey(tag)))}
-        onChange={handleChange}
+        onChange={(nextTags) => onChange(appendTag(nextTags, inputText))}
       >
         {inputText === null && (
           <Chip
@@ -75,9 +69,8 @@ const TagPicker = ({
           placeholder={inputLabel}
           returnKeyType="done"
           value={inputText}
-          onChangeText={setInputText}
+          onChangeText={handleChangeText}
           onSubmitEditing={handleAdd}
-          onBlur={handleBlur}
           trailing={
             <Button
               variant="text"

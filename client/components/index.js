@@ -39,6 +39,7 @@ export { default as SectionLabel } from "./SectionLabel";
 export { default as SegmentedControl } from "./SegmentedControl";
 export { default as Sheet } from "./Sheet";
 export { default as Stack } from "./Stack";
+export { default as StartDateChoice } from "./StartDateChoice";
 export { default as Stat } from "./Stat";
 export { default as Sunrise } from "./Sunrise";
 export { default as SunriseScreen } from "./SunriseScreen";

@@ -80,12 +80,12 @@ const instantSchema = v.pipe(
 
 const positiveNumberSchema = v.pipe(v.number(), v.finite(), v.gtValue(0));
 
-export const tagSchema = createRequiredTextSchema(
+const tagSchema = createRequiredTextSchema(
   LIMITS.tagLength,
   "Type a word or two first.",
 );
 
-const tagsSchema = v.pipe(
+export const tagsSchema = v.pipe(
   createListSchema(tagSchema, LIMITS.tagCount),
   v.transform(removeDuplicateTags),
 );

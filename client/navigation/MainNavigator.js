@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { CRAVING_ROUTES, URGE_ROUTES } from "../screens/Craving/routes";
 import { DATA_ROUTES, RESTORE_ROUTES } from "../screens/Data/routes";
 import DrinkDaySheetHost from "../screens/DrinkDays/DrinkDaySheetHost";
@@ -20,6 +21,7 @@ import { useRecordStore } from "../stores/recordStore";
 import MainTabs from "./MainTabs";
 import { mainNavigation } from "./navigationActions";
 import StackContainer from "./StackContainer";
+import { useIsRouteOpen } from "./useIsRouteOpen";
 
 const ROUTES_BY_STAGE = {
   error: [
@@ -62,7 +64,14 @@ const getStage = (isReady, hasProfile) => {
 const MainNavigator = () => {
   const isReady = useAppStore((state) => state.status === "ready");
   const hasProfile = useRecordStore((state) => state.profile !== null);
-  const stage = getStage(isReady, hasProfile);
+  const isCravingFlowOpen = useIsRouteOpen(["Craving", "Support"]);
+  const nextStage = getStage(isReady, hasProfile);
+  const [stage, setStage] = useState(nextStage);
+
+  // A stage change resets the stack, so a profile that arrives by sync waits until the flow closes.
+  if (stage !== nextStage && !isCravingFlowOpen) {
+    setStage(nextStage);
+  }
 
   return (
     <>

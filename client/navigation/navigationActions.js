@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
-import { useLockStore } from "../stores/lockStore";
+import { checkIsLocked } from "../stores/lockStore";
 
 /** Navigates one NavigationContainer from outside React, and holds the latest request until it is ready. */
 const createNavigationHandle = () => {
@@ -32,9 +32,7 @@ export const lockedNavigation = createNavigationHandle();
 
 /** Call only after `startApp` has settled, when the lock state is known. */
 export const openBreathingStep = () => {
-  const navigation = useLockStore.getState().isLocked
-    ? lockedNavigation
-    : mainNavigation;
+  const navigation = checkIsLocked() ? lockedNavigation : mainNavigation;
   navigation.navigate(
     "Craving",
     { step: "breathe", requestedAt: Date.now() },

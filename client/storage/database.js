@@ -49,6 +49,8 @@ export const createDatabase = async (connection) => {
       await connection.withTransactionAsync(async () => {
         result = await callback(connection);
       });
+      // secure_delete clears deleted text from its pages, but earlier WAL frames keep it until a checkpoint.
+      await connection.execAsync("PRAGMA wal_checkpoint(TRUNCATE)");
       return result;
     });
 

@@ -1,6 +1,7 @@
 import { NewerDatabaseError } from "../storage/database";
 import { startClock } from "./clockStore";
 import { createStore, resetStores } from "./createStore";
+import { startTemporaryFileCleanup } from "./dataExport";
 import { openDatabase } from "./dependencies";
 import { loadEntitlement, startEntitlementChecks } from "./entitlementStore";
 import { startLock } from "./lockStore";
@@ -17,6 +18,7 @@ const BACKGROUND_TASKS = [
   startEntitlementChecks,
   startReminders,
   startSync,
+  startTemporaryFileCleanup,
   startWidgetUpdates,
 ];
 

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
+import { useLockStore } from "../stores/lockStore";
 
 const VISIBILITY_MS = 4000;
 const ACTION_VISIBILITY_MS = 8000;
@@ -14,7 +15,9 @@ const presentToast = (type, message, action) => {
     props: { action },
     visibilityTime: action ? ACTION_VISIBILITY_MS : VISIBILITY_MS,
   });
-  AccessibilityInfo.announceForAccessibility(message);
+  if (!useLockStore.getState().isLocked) {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
 };
 
 export const showToast = (message) => presentToast("success", message);

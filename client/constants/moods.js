@@ -1,3 +1,5 @@
+export const MAX_MOOD = 5;
+
 /** The label and `colors` key of each journal mood. */
 export const MOODS = {
   1: { label: "Rough", color: "tertiary" },

@@ -37,7 +37,12 @@ const EditorScreen = ({ title, editor, children }) => {
           />
         </Stack>
       )}
-      {isReady && <Stack gap="xl">{children}</Stack>}
+      {/* The key clears the fields' own state when the draft is discarded. */}
+      {isReady && (
+        <Stack key={String(hasRestoredDraft)} gap="xl">
+          {children}
+        </Stack>
+      )}
     </Screen>
   );
 };

@@ -3,7 +3,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
-import { colors, durationsMs, radii } from "../constants/theme";
+import { colors, durationsMs, opacities, radii } from "../constants/theme";
 import ListRow from "./ListRow";
 
 const TRACK_WIDTH = 50;
@@ -12,7 +12,7 @@ const THUMB_SIZE = 24;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 /** A `ListRow` that is one switch, so the whole row is its touch target. */
-const SwitchRow = ({ isOn, onChange, ...rowProps }) => {
+const SwitchRow = ({ isOn, isDisabled = false, onChange, ...rowProps }) => {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -27,9 +27,16 @@ const SwitchRow = ({ isOn, onChange, ...rowProps }) => {
     <ListRow
       role="switch"
       aria-checked={isOn}
+      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       trailing={
-        <View style={[styles.track, isOn && styles.trackOn]}>
+        <View
+          style={[
+            styles.track,
+            isOn && styles.trackOn,
+            isDisabled && styles.trackDisabled,
+          ]}
+        >
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
       }
@@ -46,6 +53,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inactive,
   },
   trackOn: { backgroundColor: colors.primaryDeep },
+  // Only the track dims, because the description gives the reason.
+  trackDisabled: { opacity: opacities.disabled },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

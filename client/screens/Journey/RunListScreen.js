@@ -28,7 +28,7 @@ const RunListScreen = () => {
             <Stack>
               <RunCard run={progress.currentRun} longestRun={longestRun} />
               <AppText variant="small">
-                A run lasts until you choose to restart the count. Your free
+                A run lasts until you choose to reset your count. Your free
                 days, money and badges stay with you from one to the next.
               </AppText>
               {earlierRuns.length > 0 && (

@@ -23,6 +23,9 @@ import { formatCount } from "../../../utils/format";
 
 const BADGE_SIZE = 168;
 
+/** Below the hills, which leaves the glow and lets the badge replace the sun. */
+const HIDDEN_SUN_ELEVATION = -1;
+
 // With Reduce Motion on, the fade stays and the zoom is skipped.
 const FADE_IN = FadeIn.duration(durationsMs.medium).reduceMotion(
   ReduceMotion.Never,
@@ -53,7 +56,7 @@ const CelebrationDialog = ({ badge, onShare, onClose }) => {
           ]}
         >
           <View style={[styles.hero, { paddingTop: insets.top + spacing.sm }]}>
-            <Sunrise sunPosition={0.5} sunElevation={0} />
+            <Sunrise sunPosition={0.5} sunElevation={HIDDEN_SUN_ELEVATION} />
             <Animated.View entering={ZOOM_IN}>
               <Badge dayCount={dayCount} isEarned size={BADGE_SIZE} />
             </Animated.View>

@@ -27,8 +27,8 @@ const DrinkDateSheet = ({ date, onEdit, onClose }) => {
         </AppText>
         <AppText variant="heading">
           {drinkDay.resetStreak
-            ? "The count restarted"
-            : "The count carried on"}
+            ? "Your count was reset"
+            : "Your count carried on"}
         </AppText>
         {Boolean(drinkDay.note) && <AppText>{drinkDay.note}</AppText>}
       </Stack>

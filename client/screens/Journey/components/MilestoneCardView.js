@@ -9,18 +9,21 @@ import {
   SwitchRow,
 } from "../../../components";
 import { listBadges } from "../../../domain/milestones";
+import { getProgress } from "../../../domain/progress";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useProfile } from "../../../hooks/useProfile";
 import { useProgress } from "../../../hooks/useProgress";
 import { useEntitlementStore } from "../../../stores/entitlementStore";
 import { shareMilestoneCard } from "../../../stores/milestoneCards";
+import { useRecordStore } from "../../../stores/recordStore";
 import { formatMoney } from "../../../utils/format";
 import MilestoneCard from "./MilestoneCard";
 
 const MilestoneCardView = ({ dayCount, isMoneyShown, onChangeMoneyShown }) => {
   const navigation = useNavigation();
   const progress = useProgress();
-  const { currency } = useProfile();
+  const profile = useProfile();
+  const drinkDays = useRecordStore((state) => state.drinkDays);
   const isPremium = useEntitlementStore((state) => state.isPremium);
   const cardRef = useRef(null);
   const [handleShare, isSharing] = useAsyncAction(
@@ -44,10 +47,16 @@ const MilestoneCardView = ({ dayCount, isMoneyShown, onChangeMoneyShown }) => {
     );
   }
 
-  const hasMoney = progress.moneySaved > 0;
+  // The card carries the date of the badge, so it shows the total on that date.
+  const { moneySaved } = getProgress({
+    profile,
+    drinkDays,
+    today: badge.earnedDate,
+  });
+  const hasMoney = moneySaved > 0;
   const moneyText =
     hasMoney && isMoneyShown
-      ? `${formatMoney(progress.moneySaved, currency)} kept so far`
+      ? `${formatMoney(moneySaved, profile.currency)} kept`
       : null;
 
   return (
@@ -78,7 +87,7 @@ const MilestoneCardView = ({ dayCount, isMoneyShown, onChangeMoneyShown }) => {
         />
       )}
       <AppText variant="small" align="center">
-        Only this picture is shared, and only with whoever you choose.
+        Nothing is shared but this picture.
       </AppText>
     </ScrollContent>
   );

@@ -64,8 +64,8 @@ const MoneySavedSheet = ({ profile, progress, onEditSpend, onClose }) => {
       <AppText variant="small">
         Today joins the total at midnight. Every {PROJECTION_DAY_COUNT} free
         days keep another{" "}
-        {formatMoney(PROJECTION_DAY_COUNT * dailySpend, currency)}, and
-        restarting the count never takes any away.
+        {formatMoney(PROJECTION_DAY_COUNT * dailySpend, currency)}, and a reset
+        never takes any away.
       </AppText>
       <Button
         variant="outline"

@@ -24,7 +24,7 @@ const ProgressView = () => {
         <ListRow
           icon="pulse-outline"
           color="secondary"
-          title="Cravings"
+          title="Craving history"
           description="When they came, and what helped"
           onPress={() => navigation.navigate("Urges")}
         />

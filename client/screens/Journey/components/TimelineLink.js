@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { AppText, Icon, PressableBox } from "../../../components";
 import { sizes, spacing } from "../../../constants/theme";
 
-const TimelineLink = ({ label, color = "muted", onPress }) => (
-  <PressableBox label={label} onPress={onPress} style={styles.link}>
+const TimelineLink = ({ label, color = "muted", onPress, style }) => (
+  <PressableBox label={label} onPress={onPress} style={[styles.link, style]}>
     <AppText
       variant={color === "muted" ? "small" : "smallBold"}
       color={color}

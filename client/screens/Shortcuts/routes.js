@@ -1,1 +1,5 @@
-export const SHORTCUT_ROUTES = [];
+import ShortcutsScreen from "./ShortcutsScreen";
+
+export const SHORTCUT_ROUTES = [
+  { name: "Shortcuts", component: ShortcutsScreen },
+];

@@ -1,0 +1,25 @@
+import { SwitchRow } from "../../../components";
+import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import {
+  updateSettings,
+  useSettingsStore,
+} from "../../../stores/settingsStore";
+
+const FocusSwitchRow = () => {
+  const focusShowsPlan = useSettingsStore((state) => state.focusShowsPlan);
+  const [handleChange] = useAsyncAction((isOn) =>
+    updateSettings({ focusShowsPlan: isOn }),
+  );
+  return (
+    <SwitchRow
+      icon="moon-outline"
+      color="tertiary"
+      title="Plan first during Focus"
+      description="While a Focus with Morrow's filter is on"
+      isOn={focusShowsPlan}
+      onChange={handleChange}
+    />
+  );
+};
+
+export default FocusSwitchRow;

@@ -1,6 +1,13 @@
 import { Mutex } from "async-mutex";
 import { MIGRATIONS } from "./migrations";
 
+// The 32 MB page cache holds ten years of records. temp_store keeps copies of deleted text off the disk.
+const CONNECTION_PRAGMAS = `
+  PRAGMA secure_delete = ON;
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY;`;
+
 export class NewerDatabaseError extends Error {
   constructor(version) {
     super(
@@ -33,9 +40,7 @@ export const createDatabase = async (connection) => {
   if (version > MIGRATIONS.length) {
     throw new NewerDatabaseError(version);
   }
-  await connection.execAsync(
-    "PRAGMA secure_delete = ON; PRAGMA journal_mode = WAL;",
-  );
+  await connection.execAsync(CONNECTION_PRAGMAS);
   await applyMigrations(connection, version);
 
   const mutex = new Mutex();

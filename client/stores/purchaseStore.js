@@ -5,6 +5,9 @@ import { saveStoreEntitlement, useEntitlementStore } from "./entitlementStore";
 
 const PRODUCTS_TIMEOUT_MS = 15_000;
 
+/** The products that the app sells, in display order. */
+const PRODUCT_IDS = ["yearly", "monthly", "lifetime"];
+
 /** `pendingRequest` is "purchase", "restore" or null. It outlives the screen that started the request. */
 export const usePurchaseStore = createStore({ pendingRequest: null });
 
@@ -18,10 +21,13 @@ export const loadProducts = async () => {
     timeoutId = setTimeout(() => resolve([]), PRODUCTS_TIMEOUT_MS);
   });
   try {
-    const products = await Promise.race([
+    const storeProducts = await Promise.race([
       getServices().billing.getProducts(),
       timeout,
     ]);
+    const products = PRODUCT_IDS.flatMap((productId) =>
+      storeProducts.filter(({ id }) => id === productId),
+    );
     return products.length > 0 ? { products } : { errorCode: "failed" };
   } catch (error) {
     return { errorCode: getErrorCode(error) };

@@ -48,6 +48,16 @@ describe("products", () => {
     expect(screen.getByRole("radio", { name: /^Yearly/ })).toBeChecked();
   });
 
+  test("a store without a known product shows the failed state", async () => {
+    const { billing } = await renderApp({ fixture: "dry-month" });
+    jest
+      .spyOn(billing, "getProducts")
+      .mockResolvedValue([{ id: "weekly", price: "£1.00" }]);
+    await pressControl("Settings");
+    await pressControl(/^Morrow Premium/);
+    expect(screen.getByText("Prices didn't load")).toBeOnTheScreen();
+  });
+
   test("an unreachable store asks for a connection", async () => {
     setMode("billingStore", "unreachable");
     await openPaywall();

@@ -18,7 +18,7 @@ const PaywallScreen = ({ navigation }) => {
     <SunriseScreen
       heroHeight={HERO_HEIGHT}
       sunElevation={isPremium ? 0.8 : 0.4}
-      sunPosition={0.8}
+      sunPosition={0.85}
       hero={<PaywallHero isPremium={isPremium} onClose={handleClose} />}
     >
       <View style={styles.benefits}>

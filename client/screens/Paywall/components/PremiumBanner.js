@@ -38,19 +38,22 @@ const PremiumBanner = () => {
       style={styles.card}
     >
       <IconTile name="sparkles" />
-      <Stack gap={null} style={styles.text}>
-        <AppText variant="bodyBold">Morrow Premium</AppText>
-        <AppText variant="small" color="body">
-          {description}
-        </AppText>
-      </Stack>
-      {actionLabel ? (
-        <View style={styles.action}>
-          <AppText variant="smallBold" color="primary">
-            {actionLabel}
+      <Stack isRow isWrapping isFlexible gap="sm">
+        <View style={styles.text}>
+          <AppText variant="bodyBold">Morrow Premium</AppText>
+          <AppText variant="small" color="body">
+            {description}
           </AppText>
         </View>
-      ) : (
+        {actionLabel && (
+          <View style={styles.action}>
+            <AppText variant="smallBold" color="primary">
+              {actionLabel}
+            </AppText>
+          </View>
+        )}
+      </Stack>
+      {!actionLabel && (
         <Icon name="chevron-forward" color="muted" size={sizes.iconSmall} />
       )}
     </Card>
@@ -59,7 +62,7 @@ const PremiumBanner = () => {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center" },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   action: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

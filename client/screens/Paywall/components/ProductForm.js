@@ -12,12 +12,11 @@ import {
   usePurchaseStore,
 } from "../../../stores/purchaseStore";
 
-/** In display order. The first one that the store offers is preselected. */
-const PRODUCT_LABELS = [
-  { id: "yearly", title: "Yearly", description: "Billed once a year" },
-  { id: "monthly", title: "Monthly", description: "Billed every month" },
-  { id: "lifetime", title: "Lifetime", description: "Pay once" },
-];
+const PRODUCT_LABELS = {
+  yearly: { title: "Yearly", description: "Billed once a year" },
+  monthly: { title: "Monthly", description: "Billed every month" },
+  lifetime: { title: "Lifetime", description: "Pay once" },
+};
 
 const STATUS_MESSAGES = {
   cancelled: "Purchase cancelled. You haven't been charged.",
@@ -33,15 +32,8 @@ const ERROR_MESSAGES = {
   failed: "The purchase didn't finish. If you were charged, tap Restore.",
 };
 
-const listOptions = (products) =>
-  PRODUCT_LABELS.flatMap((labels) => {
-    const product = products.find(({ id }) => id === labels.id);
-    return product ? [{ ...labels, price: product.price }] : [];
-  });
-
 const ProductForm = ({ products }) => {
-  const options = listOptions(products);
-  const [selectedId, setSelectedId] = useState(options[0].id);
+  const [selectedId, setSelectedId] = useState(products[0].id);
   const [outcome, setOutcome] = useState(null);
   const pendingRequest = usePurchaseStore((state) => state.pendingRequest);
 
@@ -62,11 +54,10 @@ const ProductForm = ({ products }) => {
   return (
     <Stack>
       <Stack gap="sm" role="radiogroup" aria-label="Plans">
-        {options.map(({ id, title, description, price }) => (
+        {products.map(({ id, price }) => (
           <OptionCard
             key={id}
-            title={title}
-            description={description}
+            {...PRODUCT_LABELS[id]}
             value={price}
             isCompact
             isSelected={id === selectedId}

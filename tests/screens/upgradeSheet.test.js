@@ -22,13 +22,15 @@ test("a purchase leads to the journal editor", async () => {
   expect(mainNavigation.ref.getCurrentRoute().name).toBe("JournalEditor");
 });
 
-test.each(["Terms", "Privacy"])(
-  "the %s link opens its screen",
-  async (name) => {
-    await pressControl(name, "link");
-    expect(screen.getByRole("heading", { name })).toBeOnTheScreen();
-  },
-);
+test.each([
+  ["Terms", "Terms"],
+  ["Privacy", "Your privacy"],
+])("the %s link opens its screen", async (linkName, expectedTitle) => {
+  await pressControl(linkName, "link");
+  expect(
+    screen.getByRole("heading", { name: expectedTitle }),
+  ).toBeOnTheScreen();
+});
 
 test("the sheet closes when a shortcut opens breathing", async () => {
   const title = screen.getByText(SHEET_TITLE);

@@ -8,15 +8,13 @@ import LegalSection from "./components/LegalSection";
 import PaywallHero from "./components/PaywallHero";
 import ProductSection from "./components/ProductSection";
 
-const HERO_HEIGHT = 228;
-
 const PaywallScreen = ({ navigation }) => {
   const isPremium = useEntitlementStore((state) => state.isPremium);
   const handleClose = () => navigation.goBack();
 
   return (
     <SunriseScreen
-      heroHeight={HERO_HEIGHT}
+      heroHeight={0}
       sunElevation={isPremium ? 0.8 : 0.4}
       sunPosition={0.85}
       hero={<PaywallHero isPremium={isPremium} onClose={handleClose} />}
@@ -36,7 +34,7 @@ const PaywallScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   // The nearest hill has the page's colour, so the list starts on it.
-  benefits: { marginTop: -spacing.md },
+  benefits: { marginTop: -spacing.lg },
 });
 
 export default PaywallScreen;

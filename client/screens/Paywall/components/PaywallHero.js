@@ -4,7 +4,7 @@ import { spacing } from "../../../constants/theme";
 import RestoreButton from "./RestoreButton";
 
 const PaywallHero = ({ isPremium, onClose }) => (
-  <Stack style={styles.hero}>
+  <Stack gap="sm" style={styles.hero}>
     <Stack isRow style={styles.actions}>
       <IconButton icon="close" label="Close" onPress={onClose} />
       {!isPremium && <RestoreButton />}
@@ -23,7 +23,7 @@ const PaywallHero = ({ isPremium, onClose }) => (
 );
 
 const styles = StyleSheet.create({
-  hero: { paddingBottom: 2 * spacing.xxl + spacing.md },
+  hero: { paddingBottom: 3 * spacing.xxl },
   actions: { justifyContent: "space-between" },
   heading: { paddingHorizontal: spacing.xs },
 });

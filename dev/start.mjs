@@ -1,7 +1,7 @@
 import concurrently from "concurrently";
 
 const hasDatabase = Boolean(process.env.DATABASE_URL);
-const serverPort = process.env.PORT ?? "3000";
+const serverPort = process.env.PORT ?? "4000";
 
 const appCommand = {
   name: "app",

@@ -1,5 +1,6 @@
 import { createStatusError, SyncError } from "../client/sync/errors";
 import { REQUEST_TIMEOUT_MS } from "../client/sync/httpClient";
+import { isOversized, MAX_BATCH_RECORD_COUNT } from "../client/sync/limits";
 import { defineMode, subscribeToModes } from "./fakeModes";
 
 const getSyncMode = defineMode("sync", [
@@ -13,8 +14,6 @@ const getSyncMode = defineMode("sync", [
 ]);
 
 const DELAYS_MS = { delay: 3000, timeout: REQUEST_TIMEOUT_MS };
-const MAX_RECORD_COUNT = 500;
-const MAX_PAYLOAD_BYTE_COUNT = 128 * 1024;
 const TOKEN_PATTERN = /^[0-9a-f]{64}$/;
 
 const simulateRequest = async (token) => {
@@ -43,7 +42,7 @@ const isLaterVersion = (record, storedRecord) =>
 
 /** The sync server as an in-memory map. The "unavailable" mode is a build without a server address. */
 export const createSyncFake = ({
-  pageSize = MAX_RECORD_COUNT,
+  pageSize = MAX_BATCH_RECORD_COUNT,
   epoch = 1,
 } = {}) => {
   const entriesByToken = new Map();
@@ -71,9 +70,10 @@ export const createSyncFake = ({
 
     putRecords: async ({ token, records }) => {
       await authorizeRequest(token);
-      const isOversized = ({ payload }) =>
-        payload.length > MAX_PAYLOAD_BYTE_COUNT;
-      if (records.length > MAX_RECORD_COUNT || records.some(isOversized)) {
+      if (
+        records.length > MAX_BATCH_RECORD_COUNT ||
+        records.some(isOversized)
+      ) {
         throw createStatusError(413);
       }
       const entries = entriesByToken.get(token) ?? new Map();

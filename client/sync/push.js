@@ -5,11 +5,10 @@ import {
   readDirtyRows,
 } from "../storage/syncQueue";
 import { encryptRow } from "./envelope";
+import { isOversized, MAX_BATCH_RECORD_COUNT } from "./limits";
 import { commitSession, createYieldPoint } from "./session";
 
-const MAX_BATCH_RECORD_COUNT = 500;
 const TARGET_BATCH_BYTE_COUNT = 256_000;
-const MAX_PAYLOAD_BYTE_COUNT = 128_000;
 const ENVELOPE_HEADER_BYTE_COUNT = 150;
 
 const encryptBatch = async (session, rows) => {
@@ -27,8 +26,6 @@ const encryptBatch = async (session, rows) => {
   }
   return envelopes;
 };
-
-const isOversized = ({ payload }) => payload.length > MAX_PAYLOAD_BYTE_COUNT;
 
 /** Pushes one batch of dirty rows. Returns the number of rows that it took from the queue. */
 export const pushBatch = async (session) => {

@@ -23,9 +23,10 @@ export const readJournalTags = async (connection) =>
     .sort((first, second) => second.entryCount - first.entryCount)
     .map(({ tag }) => tag);
 
-const buildWhereClause = async (
+/** Returns the FROM and WHERE clauses that select the entries of a filter, and their parameters. */
+const buildSource = async (
   connection,
-  { searchText = "", tag, start, end },
+  { searchText = "", tag = "", start, end },
 ) => {
   const conditions = ["type = 'JournalEntry'", "deleted = 0"];
   const parameters = [];
@@ -37,7 +38,8 @@ const buildWhereClause = async (
   if (start) {
     addCondition("date >= ? AND date < ?", start, end);
   }
-  for (const term of listSearchTerms(searchText)) {
+  // search_text includes the tags, so searching for `tag` rules out most rows within the index.
+  for (const term of listSearchTerms(`${searchText} ${tag}`)) {
     addCondition("instr(search_text, ?) > 0", term);
   }
   if (tag) {
@@ -48,7 +50,10 @@ const buildWhereClause = async (
       JSON.stringify(rows.map((row) => row.tag)),
     );
   }
-  return { sql: `WHERE ${conditions.join(" AND ")}`, parameters };
+  return {
+    sql: `FROM records INDEXED BY journal_search WHERE ${conditions.join(" AND ")}`,
+    parameters,
+  };
 };
 
 /** Returns one page of the entries that match `filter`, by `date` and then `createdAt`, latest first. */
@@ -56,21 +61,21 @@ export const readJournalPage = async (
   connection,
   { limit, offset, ...filter },
 ) => {
-  const where = await buildWhereClause(connection, filter);
+  const source = await buildSource(connection, filter);
   return selectRecords(
     connection,
-    `SELECT body FROM records ${where.sql}
+    `SELECT body ${source.sql}
      ORDER BY date DESC, body ->> 'createdAt' DESC, id LIMIT ? OFFSET ?`,
-    [...where.parameters, limit, offset],
+    [...source.parameters, limit, offset],
   );
 };
 
 /** Returns `{ date, entryCount, moodTotal }` for each date with an entry that matches `filter`. */
 export const readDailyMoods = async (connection, filter) => {
-  const where = await buildWhereClause(connection, filter);
+  const source = await buildSource(connection, filter);
   return connection.getAllAsync(
     `SELECT date, count(*) AS entryCount, sum(body ->> 'mood') AS moodTotal
-     FROM records ${where.sql} GROUP BY date`,
-    where.parameters,
+     ${source.sql} GROUP BY date`,
+    source.parameters,
   );
 };

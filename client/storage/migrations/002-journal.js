@@ -10,7 +10,11 @@ const DECREMENT_OLD_TAGS = `
     AND tag IN (SELECT value FROM json_each(old.body, '$.tags'));
   DELETE FROM journal_tags WHERE entry_count = 0;`;
 
+// A search scans journal_search, and reads the row of an entry only if it matches.
 export default `
+  CREATE INDEX journal_search ON records (date, search_text)
+  WHERE type = 'JournalEntry' AND deleted = 0;
+
   CREATE TABLE journal_tags (
     tag TEXT PRIMARY KEY NOT NULL,
     entry_count INTEGER NOT NULL

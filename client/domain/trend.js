@@ -6,20 +6,27 @@ const MAX_POINT_COUNT = 12;
 
 const getMeanValue = (samples) => getMean(samples.map(({ value }) => value));
 
-/** Averages `days` over equal intervals. `dayOffset` is the distance of an interval from the first. */
+/** Averages `days` over equal intervals. Each point sits at the mean `dayOffset` of its days from the first. */
 const listPoints = (days) => {
   const firstDate = days[0].date;
-  const spanDayCount = countDaysBetween(firstDate, days.at(-1).date) + 1;
-  const intervalDayCount = Math.ceil(spanDayCount / MAX_POINT_COUNT);
-  const daysByOffset = groupItems(days, ({ date }) => {
-    const dayOffset = countDaysBetween(firstDate, date);
-    return dayOffset - (dayOffset % intervalDayCount);
-  });
-  return [...daysByOffset].map(([dayOffset, intervalDays]) => ({
-    dayOffset,
-    date: addDays(firstDate, dayOffset),
-    value: roundToTenth(getMeanValue(intervalDays)),
+  const samples = days.map(({ date, value }) => ({
+    dayOffset: countDaysBetween(firstDate, date),
+    value,
   }));
+  const spanDayCount = samples.at(-1).dayOffset + 1;
+  const intervals = groupItems(samples, ({ dayOffset }) =>
+    Math.floor((dayOffset * MAX_POINT_COUNT) / spanDayCount),
+  );
+  return [...intervals.values()].map((interval) => {
+    const dayOffset = Math.round(
+      getMean(interval.map((sample) => sample.dayOffset)),
+    );
+    return {
+      dayOffset,
+      date: addDays(firstDate, dayOffset),
+      value: roundToTenth(getMeanValue(interval)),
+    };
+  });
 };
 
 const getDirection = (change, minChange) => {

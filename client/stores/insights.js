@@ -33,6 +33,7 @@ export const loadInsights = async ({ dayCount, today }) => {
   const progress = getProgress({ profile, drinkDays, today });
 
   return {
+    dayCount,
     urgeTimes: getUrgeTimes(urges),
     intensityTrend: getIntensityTrend(urges),
     triggerRanking: getTriggerRanking(urges),

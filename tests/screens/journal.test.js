@@ -63,7 +63,7 @@ describe("the list", () => {
     await openJournal([{}]);
     await pressControl("Show calendar");
     await pressControl("12 January 2027");
-    await pressControl("Write about this day");
+    await pressControl("Add an entry");
     expect(screen.getByLabelText("Date").props.value).toBe("2027-01-12");
   });
 

@@ -8,6 +8,7 @@ import { useQuery } from "../../hooks/useQuery";
 import { useToday } from "../../hooks/useToday";
 import {
   JOURNAL_RECORD_TYPES,
+  loadEntryCount,
   loadJournalPage,
   loadJournalTags,
 } from "../../stores/journal";
@@ -29,6 +30,11 @@ const JournalScreen = () => {
   const openNewEntry = useNewJournalEntry();
   const { data: tags = [] } = useQuery(
     loadJournalTags,
+    null,
+    JOURNAL_RECORD_TYPES,
+  );
+  const { data: entryCount = 0 } = useQuery(
+    loadEntryCount,
     null,
     JOURNAL_RECORD_TYPES,
   );
@@ -61,7 +67,7 @@ const JournalScreen = () => {
           onSelectDate={actions.toggleDate}
         />
       )}
-      <EntryLimitNotice />
+      <EntryLimitNotice entryCount={entryCount} />
     </Stack>
   );
 
@@ -94,6 +100,7 @@ const JournalScreen = () => {
         ListHeaderComponentStyle={!calendar && styles.header}
         emptyState={
           <JournalEmptyState
+            entryCount={entryCount}
             filter={filter}
             calendar={calendar}
             onClearFilter={actions.clearFilter}

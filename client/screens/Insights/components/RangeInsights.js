@@ -1,9 +1,12 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import {
   QueryFallback,
   SectionLabel,
   SegmentedControl,
+  Stack,
 } from "../../../components";
+import { opacities } from "../../../constants/theme";
 import { useToday } from "../../../hooks/useToday";
 import { loadInsights } from "../../../stores/insights";
 import { useInsightQuery } from "../useInsightQuery";
@@ -25,8 +28,8 @@ const RANGE_OPTIONS = [
   { value: null, label: "All" },
 ];
 
-const InsightCards = ({ insights }) => (
-  <>
+const InsightCards = ({ insights, isStale }) => (
+  <Stack aria-busy={isStale} style={isStale && styles.stale}>
     <UrgeTimesCard {...insights.urgeTimes} />
     <IntensityCard {...insights.intensityTrend} />
     <TriggersCard {...insights.triggerRanking} />
@@ -36,7 +39,7 @@ const InsightCards = ({ insights }) => (
     <MoodByTagCard {...insights.moodByTag} />
     <MoodAfterDrinkingCard {...insights.moodAfterDrinking} />
     <WritingCard {...insights.writingSummary} />
-  </>
+  </Stack>
 );
 
 const RangeInsights = () => {
@@ -53,12 +56,19 @@ const RangeInsights = () => {
         onChange={setDayCount}
       />
       {query.data ? (
-        <InsightCards insights={query.data} />
+        <InsightCards
+          insights={query.data}
+          isStale={query.data.dayCount !== dayCount}
+        />
       ) : (
         <QueryFallback query={query} />
       )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  stale: { opacity: opacities.disabled },
+});
 
 export default RangeInsights;

@@ -38,9 +38,6 @@ const ClusterFooter = ({ cluster, urgeCount }) => {
     <>
       <Divider />
       <Stack isRow isWrapping gap={null} style={styles.footer}>
-        <AppText color="muted">
-          {formatNumber(cluster.count)} of {formatCount(urgeCount, "craving")}
-        </AppText>
         <Button
           variant="text"
           color="secondaryDeep"
@@ -52,6 +49,9 @@ const ClusterFooter = ({ cluster, urgeCount }) => {
           onPress={handlePlan}
           style={styles.button}
         />
+        <AppText color="muted">
+          {formatNumber(cluster.count)} of {formatCount(urgeCount, "craving")}
+        </AppText>
       </Stack>
     </>
   );

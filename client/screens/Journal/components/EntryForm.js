@@ -12,7 +12,6 @@ import { LIMITS } from "../../../domain/schemas";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { useToday } from "../../../hooks/useToday";
-import { removeDraft } from "../../../stores/drafts";
 import { createRecordId, saveRecord } from "../../../stores/recordStore";
 import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
 import { showErrorToast, showToast } from "../../../utils/toast";
@@ -27,12 +26,11 @@ const EntryForm = ({ entry, initialDate }) => {
   const navigation = useNavigation();
   const today = useToday();
   const [id] = useState(() => entry?.id ?? createRecordId());
-  const draftKey = `journal:${entry?.id ?? "new"}`;
   // After travel west, a saved date can be later than today.
   const maxDate = entry?.date > today ? entry.date : today;
 
   const editor = useDraftForm({
-    draftKey,
+    draftKey: `journal:${entry?.id ?? "new"}`,
     schema: createEntryFormSchema(maxDate),
     defaultValues: {
       mood: entry?.mood ?? null,
@@ -64,7 +62,6 @@ const EntryForm = ({ entry, initialDate }) => {
 
   const [handleDelete] = useAsyncAction(async () => {
     await deleteRecordWithUndo("JournalEntry", entry, "Entry deleted.");
-    await removeDraft(draftKey);
     navigation.goBack();
   }, "That couldn't be deleted. Please try again.");
 

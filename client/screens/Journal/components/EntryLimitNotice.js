@@ -5,19 +5,12 @@ import {
   FREE_ENTRY_LIMIT,
   getRemainingEntryCount,
 } from "../../../domain/journal";
-import { useQuery } from "../../../hooks/useQuery";
 import { useEntitlementStore } from "../../../stores/entitlementStore";
-import { JOURNAL_RECORD_TYPES, loadEntryCount } from "../../../stores/journal";
 import { formatCount } from "../../../utils/format";
 
-const EntryLimitNotice = () => {
+const EntryLimitNotice = ({ entryCount }) => {
   const navigation = useNavigation();
   const isPremium = useEntitlementStore((state) => state.isPremium);
-  const { data: entryCount = 0 } = useQuery(
-    loadEntryCount,
-    null,
-    JOURNAL_RECORD_TYPES,
-  );
   const remainingCount = getRemainingEntryCount({ entryCount, isPremium });
 
   if (remainingCount === null) {

@@ -1,25 +1,15 @@
+import { StyleSheet } from "react-native";
 import { AppText, Button, Card, EmptyState } from "../../../components";
 import { useNewJournalEntry } from "../../../hooks/useNewJournalEntry";
 
-const JournalEmptyState = ({ filter, calendar, onClearFilter }) => {
+const JournalEmptyState = ({ entryCount, filter, calendar, onClearFilter }) => {
   const openNewEntry = useNewJournalEntry();
 
-  if (filter.searchText.trim() || filter.tag) {
-    return (
-      <EmptyState
-        icon="search"
-        title="Nothing matches"
-        message="Try fewer words, or look through the whole journal."
-        actionLabel="Show all entries"
-        onAction={onClearFilter}
-      />
-    );
-  }
-  if (calendar) {
+  if (calendar && !filter.searchText.trim() && !filter.tag) {
     const date = calendar.selectedDate;
     return (
-      <Card>
-        <AppText color="muted" align="center">
+      <Card style={styles.card}>
+        <AppText color="muted">
           {date
             ? "Nothing written on this day."
             : "Nothing written this month. Tap a day to write about it."}
@@ -28,11 +18,22 @@ const JournalEmptyState = ({ filter, calendar, onClearFilter }) => {
           <Button
             variant="tonal"
             isCompact
-            label="Write about this day"
+            label="Add an entry"
             onPress={() => openNewEntry({ date })}
           />
         )}
       </Card>
+    );
+  }
+  if (entryCount > 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title="Nothing matches"
+        message="Try fewer words, or look through the whole journal."
+        actionLabel="Show all entries"
+        onAction={onClearFilter}
+      />
     );
   }
   return (
@@ -45,5 +46,9 @@ const JournalEmptyState = ({ filter, calendar, onClearFilter }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  card: { alignItems: "flex-start" },
+});
 
 export default JournalEmptyState;

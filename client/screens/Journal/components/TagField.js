@@ -9,7 +9,7 @@ const SUGGESTION_COUNT = 10;
 
 /** Suggests the most used tags, then the default ones. */
 const TagField = ({ control }) => {
-  const { field, fieldState } = useController({ control, name: "tags" });
+  const { field } = useController({ control, name: "tags" });
   const { data: usedTags = [] } = useQuery(loadJournalTags);
   const suggestions = removeDuplicateTags([
     ...usedTags.slice(0, SUGGESTION_COUNT),
@@ -17,7 +17,7 @@ const TagField = ({ control }) => {
   ]).slice(0, SUGGESTION_COUNT);
 
   return (
-    <Field label="Tags" error={fieldState.error?.message}>
+    <Field label="Tags">
       <TagPicker
         label="Tags"
         inputLabel="Add a tag"

@@ -7,7 +7,7 @@ import CalendarRow from "./CalendarRow";
 import CalendarSuggestionCard from "./CalendarSuggestionCard";
 
 /** Later suggestions appear as earlier ones are handled. */
-const VISIBLE_SUGGESTION_COUNT = 3;
+const VISIBLE_SUGGESTION_COUNT = 2;
 
 const CalendarSuggestions = () => {
   const { status, data, reload } = useCalendarSuggestions();
@@ -63,8 +63,7 @@ const CalendarSection = () => {
     <CalendarSuggestions />
   ) : (
     <CalendarRow
-      value="Premium"
-      description="Spots weddings and nights out"
+      description="Premium spots nights out ahead"
       onPress={() => navigation.navigate("Paywall")}
     />
   );

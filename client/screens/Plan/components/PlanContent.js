@@ -1,4 +1,4 @@
-import { Children, Fragment } from "react";
+import { Children } from "react";
 import { StyleSheet } from "react-native";
 import {
   AppText,
@@ -24,10 +24,10 @@ const ContentCard = ({ icon, title, tone, children }) => (
       </AppText>
     </Stack>
     {Children.map(children, (child, index) => (
-      <Fragment>
+      <>
         {index > 0 && <Divider />}
         {child}
-      </Fragment>
+      </>
     ))}
   </Card>
 );

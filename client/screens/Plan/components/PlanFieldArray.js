@@ -28,10 +28,8 @@ const PlanFieldArray = ({
         <AppText variant="small">{description}</AppText>
       </Stack>
       {fields.map((field, index) => (
-        <Stack key={field.id} isRow gap="xs" style={styles.row}>
-          <Stack gap="xs" isFlexible>
-            {renderRow(index)}
-          </Stack>
+        <Stack key={field.id} isRow gap="xs">
+          <Stack isFlexible>{renderRow(index)}</Stack>
           <IconButton
             icon="close"
             label={`Remove ${rowName} ${index + 1}`}
@@ -70,7 +68,6 @@ const PlanFieldArray = ({
 };
 
 const styles = StyleSheet.create({
-  row: { alignItems: "flex-start" },
   addButton: { alignSelf: "flex-start", paddingHorizontal: 0 },
 });
 

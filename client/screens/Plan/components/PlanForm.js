@@ -51,7 +51,7 @@ const PlanForm = ({ title, plan, draftKey }) => {
         form={editor.form}
         name="drinkChoice"
         label="Your drink"
-        placeholder="Something you'll look forward to"
+        placeholder="Something you enjoy"
         characterLimit={LIMITS.planDrinkLength}
         suggestions={suggestions.drinks}
       />

@@ -12,7 +12,7 @@ const PlanListHeader = ({ nextPlan, passedPlans, hasPastPlans, onCreate }) => {
           icon="moon"
           color="tertiary"
           title="Decide before you get there"
-          message="Pick your drink and a line for saying no. It takes a minute."
+          message="Pick your drink and a line for saying no while your head is clear."
           actionLabel="Make a plan"
           onAction={onCreate}
         />

@@ -19,10 +19,10 @@ const PlanOutcomeCard = ({ plan, isPlanLinked = false }) => {
   const { changeStatus, reportDrink } = usePlanActions(plan);
   const heading = <AppText variant="heading">How did it go?</AppText>;
 
-  const renderButton = (label, variant, onPress) => (
+  const renderButton = (label, onPress) => (
     <Button
       isCompact
-      variant={variant}
+      variant="outline"
       label={label}
       accessibilityLabel={`${label}: ${plan.title}`}
       onPress={onPress}
@@ -51,9 +51,9 @@ const PlanOutcomeCard = ({ plan, isPlanLinked = false }) => {
         heading
       )}
       <Stack isRow isWrapping gap="sm">
-        {renderButton("Done", "tonal", () => changeStatus("done"))}
-        {renderButton("Skipped", "outline", () => changeStatus("skipped"))}
-        {renderButton("I drank", "outline", reportDrink)}
+        {renderButton("Done", () => changeStatus("done"))}
+        {renderButton("Skipped", () => changeStatus("skipped"))}
+        {renderButton("I drank", reportDrink)}
       </Stack>
     </Card>
   );

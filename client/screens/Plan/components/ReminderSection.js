@@ -82,7 +82,7 @@ const ReminderSection = () => {
       {reminderTime !== null && (
         <View style={styles.timeRow}>
           <DateField
-            label="Remind me at"
+            label="Time"
             mode="time"
             value={reminderTime}
             onChange={changeReminderTime}

@@ -1,0 +1,22 @@
+import { Platform } from "react-native";
+import { readRecords } from "../../client/storage/recordReads";
+import { runQuery } from "../../client/stores/recordStore";
+import { pressControl, renderApp } from "./renderApp";
+
+/** React Navigation gives a tab the role "button" on iOS. */
+export const pressPlanTab = () =>
+  pressControl("Plan", Platform.select({ ios: "button", android: "tab" }));
+
+/** Renders the app with only `plans`, on the Plan tab, and returns the services. */
+export const openPlanTab = async (plans = [], options) => {
+  const services = await renderApp({
+    fixture: "dry-month",
+    records: { Plan: plans },
+    ...options,
+  });
+  await pressPlanTab();
+  return services;
+};
+
+/** Returns the stored plans, latest first. */
+export const loadAllPlans = () => runQuery(readRecords, "Plan");

@@ -31,7 +31,9 @@ const MilestoneCard = ({ ref, badge, moneyText }) => {
           <CardText variant="label" color="primaryLight">
             {title}
           </CardText>
-          <CardText variant="display">{formatNumber(dayCount)}</CardText>
+          <CardText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+            {formatNumber(dayCount)}
+          </CardText>
           <CardText variant="stat">{unitText}</CardText>
           {moneyText && (
             <CardText variant="bodyBold" color="primaryLight">

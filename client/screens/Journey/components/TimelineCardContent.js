@@ -33,7 +33,6 @@ const TimelineCardContent = ({ card, label, children }) => {
             <TimelineLink
               label={`Source: ${source.name}`}
               onPress={() => setIsSourceOpen(true)}
-              style={styles.source}
             />
           )}
           {hasSupportLink && (
@@ -60,7 +59,6 @@ const TimelineCardContent = ({ card, label, children }) => {
 };
 
 const styles = StyleSheet.create({
-  source: { flexGrow: 1, flexBasis: "50%" },
   links: {
     flexDirection: "row",
     flexWrap: "wrap",

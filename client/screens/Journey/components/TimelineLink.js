@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { AppText, Icon, PressableBox } from "../../../components";
 import { sizes, spacing } from "../../../constants/theme";
 
-const TimelineLink = ({ label, color = "muted", onPress, style }) => (
-  <PressableBox label={label} onPress={onPress} style={[styles.link, style]}>
+const TimelineLink = ({ label, color = "muted", onPress }) => (
+  <PressableBox label={label} onPress={onPress} style={styles.link}>
     <AppText
       variant={color === "muted" ? "small" : "smallBold"}
       color={color}
@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs / 2,
+    paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1 },
 });

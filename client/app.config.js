@@ -16,6 +16,7 @@ const ANDROID_WIDGET = {
   name: "DayCount",
   label: "Morrow",
   description: "Your day, and a minute to breathe.",
+  previewImage: "./widgets/android-preview.png",
   minWidth: "110dp",
   minHeight: "110dp",
   targetCellWidth: 2,

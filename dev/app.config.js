@@ -4,6 +4,8 @@ const {
   scheme,
   userInterfaceStyle,
   backgroundColor,
+  ios,
+  android,
 } = require("../client/app.config");
 
 module.exports = {
@@ -13,4 +15,7 @@ module.exports = {
   userInterfaceStyle,
   backgroundColor,
   platforms: ["ios", "android", "web"],
+  // The dev server needs the identifiers to open the installed development build.
+  ios: { bundleIdentifier: ios.bundleIdentifier },
+  android: { package: android.package },
 };

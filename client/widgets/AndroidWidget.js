@@ -22,7 +22,7 @@ const FILL = { width: "match_parent", height: "match_parent" };
 const RESERVED_HEIGHT = 84;
 const CHARACTER_WIDTH_EM = 0.65;
 const LINE_HEIGHT_EM = 1.2;
-const MAX_VALUE_FONT_SIZE = 64;
+const MAX_VALUE_FONT_SIZE = 56;
 
 /** Returns the largest size at which `value` fits. The launcher decides `width` and `height`. */
 const getValueFontSize = (value, width, height) =>

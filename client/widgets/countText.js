@@ -7,15 +7,25 @@ const INVITATION = {
   label: "When you're ready",
   value: "Begin",
   summary: "Open Morrow to begin",
+  compactValue: "Begin",
 };
-const HIDDEN = { label: "Day", value: "•••", summary: "Day count hidden" };
+const HIDDEN = {
+  label: "Day",
+  value: "•••",
+  summary: "Day count hidden",
+  compactValue: "•••",
+};
 const RESET_DATE = {
   label: "Tomorrow is",
   value: "Day 1",
   summary: "Tomorrow is Day 1",
+  compactValue: "0",
 };
 
-/** Returns a small `label`, a large `value` and a spoken `summary`. `snapshot` is null before the first launch. */
+/**
+ * Returns a small `label`, a large `value`, a spoken `summary`, and the `compactValue` for
+ * where `label` does not fit. `snapshot` is null before the first launch.
+ */
 export const getCountText = (snapshot, today) => {
   if (!snapshot?.run) {
     return snapshot?.isDiscreet ? HIDDEN : INVITATION;
@@ -25,5 +35,5 @@ export const getCountText = (snapshot, today) => {
     return RESET_DATE;
   }
   const value = formatNumber(dayCount);
-  return { label: "Day", value, summary: `Day ${value}` };
+  return { label: "Day", value, summary: `Day ${value}`, compactValue: value };
 };

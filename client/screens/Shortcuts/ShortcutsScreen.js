@@ -37,8 +37,8 @@ const ShortcutsScreen = () => {
   return (
     <Screen title="Widgets and shortcuts">
       <AppText color="muted">
-        Keep a minute of breathing one tap away. Widgets never mention drinking,
-        and discreet mode hides your count on all of them.
+        Keep a minute of breathing one tap away. Discreet mode hides your count
+        on every widget.
       </AppText>
       <SectionLabel>Your day at a glance</SectionLabel>
       {surfaceGuides.widgets.filter(isSupported).map((guide) => (

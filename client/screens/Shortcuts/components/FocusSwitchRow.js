@@ -15,7 +15,7 @@ const FocusSwitchRow = () => {
       icon="moon-outline"
       color="tertiary"
       title="Plan first during Focus"
-      description="While a Focus with Morrow's filter is on"
+      description="Needs Morrow's Focus filter"
       isOn={focusShowsPlan}
       onChange={handleChange}
     />

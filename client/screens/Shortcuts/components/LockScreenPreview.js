@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Icon, Stack } from "../../../components";
 import { colors, radii, sizes } from "../../../constants/theme";
-import { formatTime } from "../../../utils/format";
 import PreviewText from "./PreviewText";
 
 const CLOCK_SIZE = 50;
@@ -13,13 +12,13 @@ const LockScreenPreview = ({ countText }) => (
   <Stack gap="sm" style={styles.screen}>
     <Icon name="lock-closed" color="muted" size={sizes.iconSmall} />
     <PreviewText size={CLOCK_SIZE} color="tertiary">
-      {formatTime("21:30")}
+      9:30
     </PreviewText>
     <Stack isRow>
       <View style={styles.circle}>
         <Icon name="sunny" color="strong" size={CAPTION_SIZE} />
         <PreviewText isHeavy size={LINE_SIZE}>
-          {countText.value}
+          {countText.compactValue}
         </PreviewText>
       </View>
       <Stack gap="xs">

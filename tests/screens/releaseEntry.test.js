@@ -24,6 +24,9 @@ jest.mock("expo-notifications", () => ({
   getLastNotificationResponse: () => null,
 }));
 
+// Android-only native modules that jest-expo does not provide.
+globalThis.expo.modules.ExpoNotificationChannelManager = {};
+globalThis.expo.modules.ExpoNotificationChannelGroupManager = {};
 NativeModules.RNCDatePicker = {};
 NativeModules.RNCTimePicker = {};
 NativeModules.RNCMaterialDatePicker = {};

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 import { DEFAULT_TRIGGERS } from "../constants/urges";
 import { createLocalInstant, getLocalDate, getLocalTime } from "./dates";
-import { dateSchema, urgeSchema } from "./schemas";
+import { dateSchema, LIMITS, tagsSchema, urgeSchema } from "./schemas";
 import { removeDuplicateTags } from "./text";
 
 const MAX_TRIGGER_SUGGESTION_COUNT = 10;
@@ -13,6 +13,21 @@ export const listTriggerSuggestions = (recentUrges) =>
     ...recentUrges.flatMap((urge) => urge.triggers),
   ]).slice(0, MAX_TRIGGER_SUGGESTION_COUNT);
 
+/** Returns the message for `triggers` that cannot be saved, or undefined. */
+export const getTriggersError = (triggers) =>
+  v.safeParse(tagsSchema, triggers).issues?.[0].message;
+
+export const removeInvalidTriggers = (urge) => ({
+  ...urge,
+  triggers: urge.triggers
+    .filter((trigger) => v.is(tagsSchema, [trigger]))
+    .slice(0, LIMITS.tagCount),
+});
+
+// This also runs on an empty date or time, so it compares text and parses neither.
+const isInFuture = ({ date, time }) =>
+  `${date} ${time}` > `${getLocalDate(Date.now())} ${getLocalTime(Date.now())}`;
+
 export const urgeFormSchema = v.pipe(
   v.object({
     date: dateSchema,
@@ -22,8 +37,8 @@ export const urgeFormSchema = v.pipe(
   }),
   v.forward(
     v.check(
-      ({ date, time }) => !(createLocalInstant(date, time) > Date.now()),
-      "That time hasn't come yet.",
+      (values) => !isInFuture(values),
+      "That date and time haven't come yet.",
     ),
     ["time"],
   ),

@@ -1,4 +1,4 @@
-import { listTriggerSuggestions } from "../domain/urges";
+import { listTriggerSuggestions, removeInvalidTriggers } from "../domain/urges";
 import { readRecords } from "../storage/recordReads";
 import { countRodeOutUrges } from "../storage/urgeReads";
 import { runQuery, saveRecord } from "./recordStore";
@@ -6,6 +6,10 @@ import { runQuery, saveRecord } from "./recordStore";
 const RECENT_URGE_COUNT = 50;
 
 export const saveUrge = (urge) => saveRecord("Urge", urge);
+
+/** Saves an urge from an open flow, where a trigger that is still being typed can be invalid. */
+export const autosaveUrge = async (urge) =>
+  saveUrge(removeInvalidTriggers(urge));
 
 /** Resolves to urges, latest first. */
 export const loadUrgePage = ({ limit, offset }) =>

@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useState } from "react";
 import { createCravingFlow, reduceCravingFlow } from "../../domain/cravingFlow";
 import { createRecordId } from "../../stores/recordStore";
-import { saveUrge } from "../../stores/urges";
+import { autosaveUrge } from "../../stores/urges";
 
 const startFlow = (step) =>
   createCravingFlow({
@@ -29,7 +29,7 @@ export const useCravingFlow = (initialStep, requestedAt) => {
 
   useEffect(() => {
     // An error here must not interrupt the flow. Leaving it writes the urge again and reports a failure.
-    saveUrge(flow.urge).catch(() => {});
+    autosaveUrge(flow.urge).catch(() => {});
   }, [flow.urge]);
 
   return [flow, dispatch];

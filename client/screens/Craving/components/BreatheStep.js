@@ -3,28 +3,30 @@ import { AppText, Stack } from "../../../components";
 import BreathingCircle from "./BreathingCircle";
 import StepContent from "./StepContent";
 
-const BreatheStep = ({ reason, isRunning }) => {
+const WakeLock = () => {
   // Deactivation rejects if the Android activity has already been destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-
-  return (
-    <StepContent>
-      <BreathingCircle isRunning={isRunning} />
-      <AppText color="muted" align="center">
-        In for 4 · hold for 4 · out for 6
-      </AppText>
-      {reason && (
-        <Stack gap="sm">
-          <AppText variant="label" color="secondaryDeep" align="center">
-            You wrote
-          </AppText>
-          <AppText variant="heading" align="center">
-            {reason.text}
-          </AppText>
-        </Stack>
-      )}
-    </StepContent>
-  );
+  return null;
 };
+
+const BreatheStep = ({ reason, isRunning }) => (
+  <StepContent>
+    {isRunning && <WakeLock />}
+    <BreathingCircle isRunning={isRunning} />
+    <AppText color="muted" align="center">
+      In for 4 · hold for 4 · out for 6
+    </AppText>
+    {reason && (
+      <Stack gap="sm">
+        <AppText variant="label" color="secondaryDeep" align="center">
+          You wrote
+        </AppText>
+        <AppText variant="heading" align="center">
+          {reason.text}
+        </AppText>
+      </Stack>
+    )}
+  </StepContent>
+);
 
 export default BreatheStep;

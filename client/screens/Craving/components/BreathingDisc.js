@@ -1,6 +1,8 @@
 import { memo, useId } from "react";
 import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
-import { colors } from "../../../constants/theme";
+import { colors, illustrationColors } from "../../../constants/theme";
+
+const GRADIENT_OFFSETS = [0, 0.65, 1];
 
 const BreathingDisc = () => {
   const gradientId = useId();
@@ -14,8 +16,13 @@ const BreathingDisc = () => {
           r={44}
           gradientUnits="userSpaceOnUse"
         >
-          <Stop offset={0} stopColor={colors.secondaryLight} />
-          <Stop offset={0.7} stopColor={colors.secondaryDeep} />
+          {illustrationColors.breathingDisc.map((color, index) => (
+            <Stop
+              key={color}
+              offset={GRADIENT_OFFSETS[index]}
+              stopColor={color}
+            />
+          ))}
         </RadialGradient>
       </Defs>
       <Circle r={46} fill={colors.secondaryDeep} opacity={0.07} />

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { getCurrentPage, hasPreviousPage } from "../../../domain/cravingFlow";
 import { useBackHandler } from "../../../hooks/useBackHandler";
-import { saveUrge } from "../../../stores/urges";
+import { autosaveUrge } from "../../../stores/urges";
 import { showErrorToast } from "../../../utils/toast";
 import { useCravingFlow } from "../useCravingFlow";
 import { useRandomReason } from "../useRandomReason";
@@ -27,7 +27,7 @@ const CravingFlow = ({ initialStep, requestedAt, isVisible }) => {
   const handleClose = () => {
     navigation.goBack();
     const endedAt = urge.endedAt ?? new Date().toISOString();
-    saveUrge({ ...urge, endedAt }).catch(() =>
+    autosaveUrge({ ...urge, endedAt }).catch(() =>
       showErrorToast("This craving couldn't be added to your history."),
     );
   };

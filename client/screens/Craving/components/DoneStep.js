@@ -8,12 +8,13 @@ import {
   Stack,
 } from "../../../components";
 import { spacing } from "../../../constants/theme";
+import { getTriggersError } from "../../../domain/urges";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useQuery } from "../../../hooks/useQuery";
 import { openDrinkDaySheet } from "../../../stores/drinkDaySheetStore";
 import { loadRodeOutCount, saveUrge } from "../../../stores/urges";
 import { formatNumber } from "../../../utils/format";
-import { showToast } from "../../../utils/toast";
+import { showErrorToast, showToast } from "../../../utils/toast";
 import StepFooter from "./StepFooter";
 import StepHeading from "./StepHeading";
 import UrgeQuestions from "./UrgeQuestions";
@@ -23,6 +24,11 @@ const DoneStep = ({ urge, hasReasons, onAnswer, onRestart }) => {
   const { data: earlierCount } = useQuery(loadRodeOutCount, urge.id);
 
   const [saveOutcome] = useAsyncAction(async (outcome, onSaved) => {
+    const triggersError = getTriggersError(urge.triggers);
+    if (triggersError) {
+      showErrorToast(`Check what set it off. ${triggersError}`);
+      return;
+    }
     await saveUrge({ ...urge, outcome });
     onSaved();
   });
@@ -30,7 +36,7 @@ const DoneStep = ({ urge, hasReasons, onAnswer, onRestart }) => {
   const handleSave = () =>
     saveOutcome("rode_out", () => {
       navigation.goBack();
-      showToast("Saved to your craving history");
+      showToast("Saved to your craving history.");
     });
 
   const handleDrank = () =>

@@ -14,7 +14,7 @@ const StepButtons = ({ step, onNext, onFinish }) => {
   const isBreathing = step === "breathe";
   return (
     <StepFooter>
-      <Stack isRow isWrapping>
+      <Stack isRow>
         <Button
           variant={isBreathing ? "outline" : "secondary"}
           label={NEXT_LABELS[step]}
@@ -33,7 +33,7 @@ const StepButtons = ({ step, onNext, onFinish }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: "45%" },
+  button: { flex: 1, alignSelf: "stretch" },
 });
 
 export default StepButtons;

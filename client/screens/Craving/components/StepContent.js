@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: "center",
     gap: spacing.xl,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
   },
 });

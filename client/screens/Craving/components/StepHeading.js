@@ -1,12 +1,17 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import { AppText, Stack } from "../../../components";
+import { useLockStore } from "../../../stores/lockStore";
 
 /** A step's centred text. `title` is announced, because screen reader focus stays on the footer. */
 const StepHeading = ({ label, title, titleVariant = "title", body }) => {
+  const isLocked = useLockStore((state) => state.isLocked);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    if (!isLocked) {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [isLocked, title]);
 
   return (
     <Stack gap="sm">

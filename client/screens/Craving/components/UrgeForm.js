@@ -16,7 +16,6 @@ import {
 } from "../../../domain/urges";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useDraftForm } from "../../../hooks/useDraftForm";
-import { removeDraft } from "../../../stores/drafts";
 import { saveUrge } from "../../../stores/urges";
 import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
 import QuestionCard from "./QuestionCard";
@@ -29,9 +28,8 @@ const OUTCOME_OPTIONS = URGE_OUTCOMES.map((outcome) => ({
 
 const UrgeForm = ({ title, urge }) => {
   const navigation = useNavigation();
-  const draftKey = `urge:${urge.id}`;
   const editor = useDraftForm({
-    draftKey,
+    draftKey: `urge:${urge.id}`,
     schema: urgeFormSchema,
     defaultValues: getUrgeFormValues(urge),
     onSave: (values) => saveUrge(applyUrgeFormValues(urge, values)),
@@ -44,8 +42,7 @@ const UrgeForm = ({ title, urge }) => {
     Object.entries(answers).forEach(([name, value]) => setValue(name, value));
 
   const [handleDelete] = useAsyncAction(async () => {
-    await deleteRecordWithUndo("Urge", urge, "Craving deleted");
-    await removeDraft(draftKey);
+    await deleteRecordWithUndo("Urge", urge, "Craving deleted.");
     navigation.goBack();
   }, "That couldn't be deleted. Please try again.");
 

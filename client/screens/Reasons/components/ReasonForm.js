@@ -10,7 +10,6 @@ import { reasonFormSchema } from "../../../domain/reasons";
 import { LIMITS } from "../../../domain/schemas";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useDraftForm } from "../../../hooks/useDraftForm";
-import { removeDraft } from "../../../stores/drafts";
 import { saveReasonText } from "../../../stores/reasons";
 import { createRecordId } from "../../../stores/recordStore";
 import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
@@ -18,9 +17,8 @@ import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
 const ReasonForm = ({ title, reason }) => {
   const navigation = useNavigation();
   const [reasonId] = useState(() => reason?.id ?? createRecordId());
-  const draftKey = `reason:${reason?.id ?? "new"}`;
   const editor = useDraftForm({
-    draftKey,
+    draftKey: `reason:${reason?.id ?? "new"}`,
     schema: reasonFormSchema,
     defaultValues: { text: reason?.text ?? "" },
     onSave: ({ text }) => saveReasonText(reasonId, text),
@@ -28,8 +26,7 @@ const ReasonForm = ({ title, reason }) => {
   });
 
   const [handleDelete] = useAsyncAction(async () => {
-    await deleteRecordWithUndo("Reason", reason, "Reason deleted");
-    await removeDraft(draftKey);
+    await deleteRecordWithUndo("Reason", reason, "Reason deleted.");
     navigation.goBack();
   }, "That couldn't be deleted. Please try again.");
 

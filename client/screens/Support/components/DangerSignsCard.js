@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import { AppText, Button, Card, Stack } from "../../../components";
-import { callNumber } from "../callNumber";
+import { AppText, Button, Card, FieldError, Stack } from "../../../components";
+import { usePhoneCall } from "../usePhoneCall";
 
 const DANGER_SIGNS = [
   "A seizure or fit",
@@ -9,6 +9,16 @@ const DANGER_SIGNS = [
   "Fever or a racing heart",
   "Severe shaking or repeated vomiting",
 ];
+
+const EmergencyCallButton = ({ number }) => {
+  const { startCall, error } = usePhoneCall(number);
+  return (
+    <>
+      <Button icon="call" label={`Call ${number}`} onPress={startCall} />
+      <FieldError message={error} />
+    </>
+  );
+};
 
 /** `emergencyNumber` is undefined in a region that has no entry in helplines.json. */
 const DangerSignsCard = ({ emergencyNumber }) => (
@@ -31,11 +41,7 @@ const DangerSignsCard = ({ emergencyNumber }) => (
       after it.
     </AppText>
     {emergencyNumber ? (
-      <Button
-        icon="call"
-        label={`Call ${emergencyNumber}`}
-        onPress={() => callNumber(emergencyNumber)}
-      />
+      <EmergencyCallButton number={emergencyNumber} />
     ) : (
       <AppText variant="bodyBold" color="primary">
         Call your local emergency number straight away. In the EU it is 112.

@@ -1,0 +1,53 @@
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
+import { mainNavigation } from "../../client/navigation/navigationActions";
+import { advanceTime, pressControl, renderApp } from "../support/renderApp";
+
+let backListeners;
+
+beforeEach(() => {
+  backListeners = new Set();
+  jest
+    .spyOn(BackHandler, "addEventListener")
+    .mockImplementation((_eventName, listener) => {
+      backListeners.add(listener);
+      return { remove: () => backListeners.delete(listener) };
+    });
+});
+
+const openGround = async () => {
+  await renderApp({ fixture: "day-48" });
+  jest.replaceProperty(Platform, "OS", "android");
+  await pressControl("Need a minute");
+  await pressControl("Skip");
+};
+
+/** Android calls the listeners latest first, until one returns true. */
+const pressBackButton = async () => {
+  await act(async () =>
+    [...backListeners].reverse().some((listener) => listener()),
+  );
+  await advanceTime(50);
+};
+
+test("Back returns to the previous step", async () => {
+  await openGround();
+  await pressBackButton();
+  expect(screen.getByText("Breathe in")).toBeOnTheScreen();
+});
+
+test("Back on the first step closes the flow", async () => {
+  await openGround();
+  await pressBackButton();
+  await pressBackButton();
+  expect(mainNavigation.ref.getCurrentRoute().name).toBe("Today");
+});
+
+test("Back on Support returns to the same step", async () => {
+  await openGround();
+  await pressControl("Support");
+  await pressBackButton();
+  expect(
+    await screen.findByText("Find 5 things you can see"),
+  ).toBeOnTheScreen();
+});

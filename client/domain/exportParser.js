@@ -13,8 +13,9 @@ const VALIDATION_BATCH_SIZE = 500;
 const DECODE_FRACTION = 0.2;
 
 /**
- * `code` is "tooLarge", "empty", "encoding", "truncated", "foreign", "newerVersion", "invalidSection"
- * (with `field`), "invalidRecord" (with `type`, `index` and `field`) or "duplicateRecord" (with `type` and `index`).
+ * `code` is "tooLarge", "empty", "encoding", "truncated", "malformed", "foreign", "newerVersion",
+ * "invalidSection", "invalidRecord" or "duplicateRecord". For the last three, `details` holds
+ * the record's `type` and `index` and the invalid `field`, where they apply.
  */
 export class ExportFileError extends Error {
   constructor(code, details = {}) {
@@ -44,7 +45,14 @@ const documentSchema = v.object({
   ),
 });
 
-const hasFormatMarker = (text) => text.includes(`"${EXPORT_FORMAT}"`);
+const getSyntaxErrorCode = (text) => {
+  if (!text.includes(`"${EXPORT_FORMAT}"`)) {
+    return "foreign";
+  }
+  return text.startsWith("{") && !text.endsWith("}")
+    ? "truncated"
+    : "malformed";
+};
 
 const decodeText = async (bytes, reportProgress) => {
   // TextDecoder drops a byte-order mark. `fatal` stops another encoding from corrupting the text.
@@ -69,7 +77,7 @@ const parseJson = (text) => {
   try {
     return JSON.parse(text);
   } catch {
-    throw new ExportFileError(hasFormatMarker(text) ? "truncated" : "foreign");
+    throw new ExportFileError(getSyntaxErrorCode(text.trim()));
   }
 };
 

@@ -12,8 +12,9 @@ export const deleteAllData = async () => {
   try {
     await prepareSyncDeletion();
     stopBackgroundTasks();
-    // Reminders and the icon hold no personal data, so their failure must not block the deletion.
-    await Promise.allSettled([cancelAllReminders(), resetAppIcon()]);
+    // Reminders hold no personal data and the restart reconciles them, so they cannot block the deletion.
+    await cancelAllReminders().catch(() => {});
+    await resetAppIcon();
     await deleteCachedEntitlement();
     await getServices().files.deleteTemporaryFiles();
     await eraseDatabase(getDatabase());

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from "react-native";
 import { Button, Card, ProgressBar, Screen } from "../../components";
 import PageIntro from "./components/PageIntro";
 import RestoreSummary from "./components/RestoreSummary";
+import TransferSteps from "./components/TransferSteps";
 import { describeFileError } from "./restoreMessages";
 import { useRestoreFlow } from "./useRestoreFlow";
 
@@ -71,13 +72,7 @@ const RestoreScreen = ({ navigation }) => {
   return (
     <Screen title="Restore">
       <PageIntro {...intro} />
-      {state.fraction === undefined ? (
-        <Button
-          icon="folder-open-outline"
-          label={state.error ? "Choose another file" : "Choose a file"}
-          onPress={chooseFile}
-        />
-      ) : (
+      {state.step === "checking" || state.step === "writing" ? (
         <Card>
           <ProgressBar
             label={intro.title}
@@ -85,6 +80,15 @@ const RestoreScreen = ({ navigation }) => {
             color="secondary"
           />
         </Card>
+      ) : (
+        <>
+          <Button
+            icon="folder-open-outline"
+            label={state.error ? "Choose another file" : "Choose a file"}
+            onPress={chooseFile}
+          />
+          <TransferSteps />
+        </>
       )}
     </Screen>
   );

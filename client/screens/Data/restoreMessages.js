@@ -32,8 +32,12 @@ const MESSAGE_BUILDERS = {
   }),
   truncated: () => ({
     title: "This export is incomplete",
+    message: "It stops partway. Copy it over again, or make a new export.",
+  }),
+  malformed: () => ({
+    title: DAMAGED_TITLE,
     message:
-      "It's cut short or broken. Copy it over again, or make a new export.",
+      "It was edited or cut short, and is no longer valid JSON. Use the original, or make a new export.",
   }),
   foreign: () => ({
     title: "This isn't a Morrow export",

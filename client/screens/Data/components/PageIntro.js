@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
-import { AppText, Stack } from "../../../components";
-import HorizonIllustration from "../../../components/HorizonIllustration";
+import { AppText, HorizonIllustration, Stack } from "../../../components";
 import { spacing } from "../../../constants/theme";
 
 const PageIntro = ({ icon, color = "secondary", title, message }) => (

@@ -2,33 +2,14 @@ import { useState } from "react";
 import {
   AppText,
   Button,
-  ListRow,
-  ListSection,
   NoticeCard,
   SectionLabel,
+  StartDateChoice,
 } from "../../../components";
-import StartDateChoice from "../../../components/StartDateChoice";
 import { getEarlierDate, getLocalDate } from "../../../domain/dates";
 import { useProfile } from "../../../hooks/useProfile";
-import { formatCount, formatDate, formatNumber } from "../../../utils/format";
-
-const TYPE_ROWS = [
-  { type: "JournalEntry", icon: "book-outline", title: "Journal entries" },
-  {
-    type: "Urge",
-    icon: "pulse-outline",
-    title: "Cravings",
-    color: "secondary",
-  },
-  { type: "Plan", icon: "moon-outline", title: "Plans", color: "tertiary" },
-  { type: "Reason", icon: "heart-outline", title: "Reasons" },
-  {
-    type: "DrinkDay",
-    icon: "calendar-outline",
-    title: "Drinking days",
-    color: "tertiary",
-  },
-];
+import { formatCount, formatDate } from "../../../utils/format";
+import RecordCountCard from "./RecordCountCard";
 
 const describeChanges = ({
   countsByAction,
@@ -88,15 +69,10 @@ const RestoreSummary = ({
           </AppText>
         </>
       )}
-      <ListSection title={`Exported ${formatDate(getLocalDate(exportedAt))}`}>
-        {TYPE_ROWS.map(({ type, ...rowProps }) => (
-          <ListRow
-            key={type}
-            value={formatNumber(summary.countsByType[type])}
-            {...rowProps}
-          />
-        ))}
-      </ListSection>
+      <SectionLabel>
+        Exported {formatDate(getLocalDate(exportedAt))}
+      </SectionLabel>
+      <RecordCountCard countsByType={summary.countsByType} />
       {hasChanges && (
         <Button label="Restore" onPress={() => onConfirm(startDate)} />
       )}

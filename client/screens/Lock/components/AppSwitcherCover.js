@@ -3,7 +3,12 @@ import BrandScreen from "./BrandScreen";
 
 /** Drawn while the app is away, so the first frame after a resume holds no content either. */
 const AppSwitcherCover = () => (
-  <View aria-modal style={StyleSheet.absoluteFill}>
+  <View
+    role="dialog"
+    aria-label="Morrow"
+    aria-modal
+    style={StyleSheet.absoluteFill}
+  >
     <BrandScreen />
   </View>
 );

@@ -18,7 +18,11 @@ const serverCommand = {
 // `raw` gives Expo the terminal, which its QR code and keyboard commands require.
 const { result } = concurrently(
   hasDatabase ? [appCommand, serverCommand] : [appCommand],
-  { raw: true, killOthersOn: ["success", "failure"] },
+  {
+    raw: true,
+    killOthersOn: ["success", "failure"],
+    successCondition: "first",
+  },
 );
 
 // The command that failed has already printed its error.

@@ -53,8 +53,8 @@ export const pushBatch = async (session) => {
 };
 
 /** Pushes until no row is dirty, including rows that change meanwhile. */
-export const pushRecords = async (session) => {
-  let doneCount = 0;
+export const pushRecords = async (session, initialDoneCount) => {
+  let doneCount = initialDoneCount;
   let remainingCount = await session.database.runExclusive(countDirtyRows);
   while (remainingCount > 0) {
     const totalCount = doneCount + remainingCount;

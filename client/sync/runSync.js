@@ -8,10 +8,11 @@ import { commitSession } from "./session";
 const readIsJoining = async ({ database }) =>
   (await database.runExclusive(readCheckpoint)).isJoining;
 
-/** Pulls. If the server does not know the token, creates the install first. */
+/** Pulls. If the server does not know the token, creates the install first. Returns the number of rows pushed. */
 const pullOrCreateInstall = async (session) => {
   try {
     await pullRecords(session);
+    return 0;
   } catch (error) {
     if (getErrorReason(error) !== "notFound") {
       throw error;
@@ -21,20 +22,22 @@ const pullOrCreateInstall = async (session) => {
       throw new SyncError("incomplete");
     }
     // Only a pull reveals the epoch, which must be stored before the other batches are pushed.
-    if ((await pushBatch(session)) > 0) {
+    const pushedCount = await pushBatch(session);
+    if (pushedCount > 0) {
       await pullRecords(session);
     }
+    return pushedCount;
   }
 };
 
 /** Pulls and then pushes. A joining device pushes nothing until its start date is settled. */
 export const runSync = async (session) => {
-  await pullOrCreateInstall(session);
+  const pushedCount = await pullOrCreateInstall(session);
   if (await readIsJoining(session)) {
     if (!(await commitSession(session, finishJoin))) {
       return;
     }
     await session.onChange(DAY_COUNT_TYPES);
   }
-  await pushRecords(session);
+  await pushRecords(session, pushedCount);
 };

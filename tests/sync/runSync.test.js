@@ -129,6 +129,22 @@ describe("the queue", () => {
     ).toEqual([19, 19, 7]);
   });
 
+  test("reports the progress of a first push against every record", async () => {
+    const device = await createDevice(createSyncFake());
+    const onProgress = jest.fn();
+    await device.saveRecords(
+      "JournalEntry",
+      Array.from({ length: 45 }, () =>
+        createJournalEntry({ text: "a".repeat(10_000) }),
+      ),
+    );
+    await device.sync({ onProgress });
+    expect(onProgress.mock.calls.flat()).toEqual([
+      { phase: "push", doneCount: 19, totalCount: 45 },
+      { phase: "push", doneCount: 38, totalCount: 45 },
+    ]);
+  });
+
   test("sends drinking days and the profile before other records", async () => {
     const transport = createSyncFake();
     const [profile, drinkDay, entry] = [

@@ -1,6 +1,7 @@
-import { EmptyState, Screen } from "../../components";
+import { Button, Screen } from "../../components";
 import { useIsSyncOn } from "../../hooks/useIsSyncOn";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
+import PageIntro from "../Data/components/PageIntro";
 import JoinProgressView from "./components/JoinProgressView";
 import StartDateConflictView from "./components/StartDateConflictView";
 import SyncAvailabilityGate from "./components/SyncAvailabilityGate";
@@ -21,14 +22,14 @@ const JoinStep = ({ onDone }) => {
     return <JoinProgressView />;
   }
   return (
-    <EmptyState
-      icon="cloud-done-outline"
-      color="secondary"
-      title="Your days are here"
-      message="What you add on one phone now shows on the other."
-      actionLabel="Done"
-      onAction={onDone}
-    />
+    <>
+      <PageIntro
+        icon="cloud-done-outline"
+        title="Your days are here"
+        message="What you add on one phone shows on the other the next time you open Morrow there."
+      />
+      <Button label="Done" onPress={onDone} />
+    </>
   );
 };
 

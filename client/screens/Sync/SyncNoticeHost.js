@@ -24,11 +24,7 @@ const RevocationDialog = () => {
       message="It was deleted from another phone, so sync is now off. Everything on this phone is still here."
       onClose={handleDismiss}
     >
-      <Button
-        variant="secondary"
-        label="Keep it on this phone"
-        onPress={handleDismiss}
-      />
+      <Button label="Keep it on this phone" onPress={handleDismiss} />
       <Button
         variant="text"
         color="danger"

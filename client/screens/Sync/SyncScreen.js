@@ -9,8 +9,9 @@ const SyncScreen = () => {
   const isSyncOn = useIsSyncOn();
   const [isCodeVisible, setIsCodeVisible] = useState(false);
 
+  // The key resets the scroll offset when the view changes.
   return (
-    <Screen title="Cloud sync">
+    <Screen key={String(isSyncOn)} title="Cloud sync">
       <SyncAvailabilityGate>
         {isSyncOn ? (
           <SyncOnView

@@ -4,7 +4,7 @@ export const STATUS_TEXT = {
     icon: "cloud-done-outline",
     color: "secondary",
     title: "Up to date",
-    message: "Your synced copy has everything on this phone.",
+    message: "New changes sync by themselves.",
   },
   syncing: {
     icon: "sync-outline",
@@ -16,7 +16,8 @@ export const STATUS_TEXT = {
     icon: "cloud-offline-outline",
     color: "tertiary",
     title: "No connection",
-    message: "Nothing is lost. Morrow will sync when you're back online.",
+    message:
+      "Nothing is lost. Morrow will carry on as soon as you're back online.",
   },
   failing: {
     icon: "cloudy-night-outline",

@@ -6,8 +6,8 @@ import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { syncNow } from "../../../stores/syncEngine";
 import { useSyncStatusStore } from "../../../stores/syncStatusStore";
 import { forgetSyncCode } from "../../../stores/syncStore";
+import PageIntro from "../../Data/components/PageIntro";
 import { STATUS_TEXT } from "../statusText";
-import SyncIntro from "./SyncIntro";
 import SyncProgress from "./SyncProgress";
 
 const JoinProgressView = () => {
@@ -18,7 +18,7 @@ const JoinProgressView = () => {
     <>
       {status === "syncing" ? (
         <>
-          <SyncIntro
+          <PageIntro
             icon="cloud-download-outline"
             title="Bringing your days over"
             message="Your count appears once everything has arrived."
@@ -28,8 +28,8 @@ const JoinProgressView = () => {
         </>
       ) : (
         <>
-          <SyncIntro {...STATUS_TEXT[status]} />
-          <Button variant="secondary" label="Try again" onPress={syncNow} />
+          <PageIntro {...STATUS_TEXT[status]} />
+          <Button label="Try again" onPress={syncNow} />
         </>
       )}
       <Button variant="text" label="Cancel" onPress={handleCancel} />

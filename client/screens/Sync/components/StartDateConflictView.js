@@ -1,10 +1,9 @@
 import { useState } from "react";
-import { Button } from "../../../components";
-import StartDateChoice from "../../../components/StartDateChoice";
+import { Button, StartDateChoice } from "../../../components";
 import { getEarlierDate } from "../../../domain/dates";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { resolveStartDateConflict } from "../../../stores/syncStore";
-import SyncIntro from "./SyncIntro";
+import PageIntro from "../../Data/components/PageIntro";
 
 const StartDateConflictView = ({ localDate, syncedDate }) => {
   const [selectedDate, setSelectedDate] = useState(null);
@@ -17,7 +16,7 @@ const StartDateConflictView = ({ localDate, syncedDate }) => {
 
   return (
     <>
-      <SyncIntro
+      <PageIntro
         icon="calendar-outline"
         color="primary"
         title="Which day was Day 1?"

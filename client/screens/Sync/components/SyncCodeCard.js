@@ -13,9 +13,23 @@ import { showToast } from "../../../utils/toast";
 
 const HIDDEN_GROUP = "••••";
 
+/** Groups wrap in pairs, so that large text gives even rows. */
+const PAIR_START_INDEXES = [0, 2, 4, 6];
+
 /** Makes a screen reader spell each group instead of pronouncing it. */
 const spellGroups = (groups) =>
   groups.map((group) => [...group].join(" ")).join(", ");
+
+const CodeGroup = ({ text, isVisible }) => (
+  <AppText
+    variant="heading"
+    color={isVisible ? "secondaryLight" : "muted"}
+    align="center"
+    style={styles.group}
+  >
+    {isVisible ? text : HIDDEN_GROUP}
+  </AppText>
+);
 
 const SyncCodeCard = ({ code, isVisible, onChangeVisibility }) => {
   const groups = code.split("-");
@@ -34,16 +48,11 @@ const SyncCodeCard = ({ code, isVisible, onChangeVisibility }) => {
           aria-label={`Sync code: ${isVisible ? spellGroups(groups) : "hidden"}`}
           style={styles.code}
         >
-          {groups.map((group, index) => (
-            <AppText
-              key={index}
-              variant="heading"
-              color={isVisible ? "secondaryLight" : "muted"}
-              align="center"
-              style={styles.group}
-            >
-              {isVisible ? group : HIDDEN_GROUP}
-            </AppText>
+          {PAIR_START_INDEXES.map((index) => (
+            <View key={index} style={styles.pair}>
+              <CodeGroup text={groups[index]} isVisible={isVisible} />
+              <CodeGroup text={groups[index + 1]} isVisible={isVisible} />
+            </View>
           ))}
         </View>
         <Stack isRow isWrapping gap="sm">
@@ -80,14 +89,13 @@ const styles = StyleSheet.create({
   code: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "center",
     rowGap: spacing.sm,
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.lg,
     backgroundColor: colors.page,
     borderRadius: radii.input,
   },
-  group: { minWidth: "25%", paddingHorizontal: spacing.xs },
+  pair: { flexDirection: "row", flexGrow: 1, minWidth: "50%" },
+  group: { flexGrow: 1, paddingHorizontal: spacing.xs },
   action: { flexGrow: 1 },
 });
 

@@ -12,8 +12,8 @@ import {
 } from "../../../stores/syncStore";
 import { getErrorReason } from "../../../sync/errors";
 import { syncCodeSchema } from "../../../sync/syncCode";
+import PageIntro from "../../Data/components/PageIntro";
 import ReplaceCodeDialog from "./ReplaceCodeDialog";
-import SyncIntro from "./SyncIntro";
 
 const formSchema = v.object({ code: syncCodeSchema });
 
@@ -63,17 +63,17 @@ const SyncCodeForm = () => {
 
   return (
     <>
-      <SyncIntro
+      <PageIntro
         icon="key-outline"
         title="Enter your sync code"
-        message="On your other phone, it's in Settings under Cloud sync."
+        message="You'll find it on your other phone, in Settings under “Sync status and code”."
       />
       <FormTextField
         control={form.control}
         name="code"
         label="Sync code"
         hint="Capitals, spaces and dashes don't matter."
-        placeholder="XXXX-XXXX-XXXX-XXXX-XXXX-XXXX-XXXX-XXXX"
+        placeholder="32 letters and numbers"
         minLineCount={2}
         autoCapitalize="characters"
         autoComplete="off"
@@ -84,7 +84,6 @@ const SyncCodeForm = () => {
         onSubmitEditing={handleSave}
       />
       <Button
-        variant="secondary"
         label="Continue"
         isLoading={isSaving || isReplacing}
         onPress={handleSave}

@@ -5,8 +5,8 @@ import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useSettingsStore } from "../../../stores/settingsStore";
 import { useSyncStatusStore } from "../../../stores/syncStatusStore";
 import { startNewSync } from "../../../stores/syncStore";
+import PageIntro from "../../Data/components/PageIntro";
 import ReplaceCodeDialog from "./ReplaceCodeDialog";
-import SyncIntro from "./SyncIntro";
 import SyncPausedView from "./SyncPausedView";
 
 const SyncPromises = () => (
@@ -61,7 +61,7 @@ const SyncOffView = ({ onCreateCode }) => {
   }
   return (
     <>
-      <SyncIntro
+      <PageIntro
         icon="cloud-outline"
         title="Your days, on any phone"
         message="Sync keeps a private copy of your count, plans and journal. It's off until you turn it on."
@@ -84,7 +84,6 @@ const SyncOffView = ({ onCreateCode }) => {
       )}
       <SyncPromises />
       <Button
-        variant="secondary"
         label="Start syncing"
         isLoading={isStarting}
         onPress={() => handleStart()}

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Button, Dialog, ListRow, ListSection } from "../../../components";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { deleteSyncedCopy, turnSyncOn } from "../../../stores/syncStore";
-import SyncIntro from "./SyncIntro";
+import PageIntro from "../../Data/components/PageIntro";
 
 /** Sync is off, and this phone still has its code. */
 const SyncPausedView = ({ onEnterCode, onStartAgain }) => {
@@ -16,16 +16,12 @@ const SyncPausedView = ({ onEnterCode, onStartAgain }) => {
 
   return (
     <>
-      <SyncIntro
+      <PageIntro
         icon="cloud-offline-outline"
         title="Sync is off"
         message="Nothing leaves this phone. It still has your code, so you can pick up where you stopped."
       />
-      <Button
-        variant="secondary"
-        label="Turn sync back on"
-        onPress={handleTurnOn}
-      />
+      <Button label="Turn sync back on" onPress={handleTurnOn} />
       <ListSection title="Other options">
         <ListRow
           icon="key-outline"

@@ -135,6 +135,7 @@ test("urge history", async ({ page, openApp, capture }) => {
   await openUrgeHistory(page);
   await capture("urges");
   await pressControl(page, /^Rode it out. Yesterday/);
+  await page.getByLabel("Date").waitFor();
   await capture("urges-editor");
   await page.getByLabel("Date").fill("2027-06-01");
   await pressControl(page, "Save");

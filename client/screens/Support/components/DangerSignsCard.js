@@ -24,9 +24,17 @@ const EmergencyCallButton = ({ number }) => {
 const DangerSignsCard = ({ emergencyNumber }) => (
   <Card>
     <AppText variant="heading" role="heading">
-      Get emergency help for
+      In an emergency
     </AppText>
+    {emergencyNumber ? (
+      <EmergencyCallButton number={emergencyNumber} />
+    ) : (
+      <AppText variant="bodyBold" color="primary">
+        Call your local emergency number. In the EU it is 112.
+      </AppText>
+    )}
     <Stack gap="xs">
+      <AppText variant="bodyBold">Call straight away for any of these:</AppText>
       {DANGER_SIGNS.map((sign) => (
         <Stack key={sign} isRow gap="sm" style={styles.sign}>
           <AppText variant="bodyBold" color="primary" aria-hidden>
@@ -40,13 +48,6 @@ const DangerSignsCard = ({ emergencyNumber }) => (
       These can begin within hours of the last drink, or as late as ten days
       after it.
     </AppText>
-    {emergencyNumber ? (
-      <EmergencyCallButton number={emergencyNumber} />
-    ) : (
-      <AppText variant="bodyBold" color="primary">
-        Call your local emergency number straight away. In the EU it is 112.
-      </AppText>
-    )}
   </Card>
 );
 

@@ -142,6 +142,7 @@ test("a tour of the app with sync off makes no request to another origin", async
     /^Reasons/,
     /^Craving history/,
     /^App icon/,
+    /^Widgets and shortcuts/,
     "Your privacy",
     "Support and safety",
   ]) {

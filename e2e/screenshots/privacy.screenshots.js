@@ -32,7 +32,7 @@ test("lock", async ({ page, openApp, capture }) => {
 test("lock setting without biometrics", async ({ page, openApp, capture }) => {
   await openApp({ fixture: "day-48", query: { biometrics: "notEnrolled" } });
   await pressControl(page, "Settings");
-  await getText(page, "Export everything").scrollIntoViewIfNeeded();
+  await getText(page, "Cloud sync").scrollIntoViewIfNeeded();
   await capture("lock-setting-unavailable");
 });
 

@@ -11,6 +11,7 @@ const openInsights = async (page) => {
 test("insights", async ({ page, openApp, capture }) => {
   await openApp({ fixture: "premium" });
   await openInsights(page);
+  await page.getByText(/You made time/).waitFor();
   await capture("insights");
   for (const pageNumber of [2, 3, 4, 5]) {
     await scrollDown(page, SCROLL_DISTANCE);
@@ -38,6 +39,7 @@ test("insights without data", async ({ page, openApp, capture }) => {
     records: { JournalEntry: [], Urge: [], DrinkDay: [] },
   });
   await openInsights(page);
+  await page.getByText("When cravings gather").waitFor();
   await capture("insights-empty");
 });
 

@@ -14,6 +14,10 @@ const OVERFULL_ENTRY = createJournalEntry({
 test("journal list", async ({ page, openApp, capture }) => {
   await openApp({ fixture: "day-48" });
   await openTab(page, "Journal");
+  await page
+    .getByText(/Woke before/)
+    .first()
+    .waitFor();
   await capture("journal");
   await pressControl(page, "Show calendar");
   await capture("journal-calendar");
@@ -21,12 +25,14 @@ test("journal list", async ({ page, openApp, capture }) => {
   await capture("journal-calendar-empty-day");
   await pressControl(page, "Hide calendar");
   await page.getByLabel("Search your journal").fill("zebra");
+  await page.getByText("Nothing matches").waitFor();
   await capture("journal-no-match");
 });
 
 test("journal editor", async ({ page, openApp, capture }) => {
   await openApp({ fixture: "day-48", records: { JournalEntry: [] } });
   await openTab(page, "Journal");
+  await page.getByText("A page just for you").waitFor();
   await capture("journal-empty");
   await pressControl(page, "New entry");
   await pressControl(page, "Give me a prompt");
@@ -51,6 +57,7 @@ test("journal overfull", async ({ page, openApp, capture }) => {
     },
   });
   await openTab(page, "Journal");
+  await page.getByText("Feeling okay").waitFor();
   await capture("journal-overfull");
   await page.getByRole("button", { name: /A very long day/ }).click();
   await page.getByRole("button", { name: "Delete entry" }).waitFor();
@@ -61,6 +68,10 @@ test("journal overfull", async ({ page, openApp, capture }) => {
 test("journal at the free limit", async ({ page, openApp, capture }) => {
   await openApp({ fixture: "journal-full" });
   await openTab(page, "Journal");
+  await page
+    .getByText(/Woke before/)
+    .first()
+    .waitFor();
   await capture("journal-limit");
 });
 

@@ -29,6 +29,10 @@ const getCellColor = (count, maxCount) => {
   return applyOpacity(colors.secondaryDeep, count === maxCount ? 1 : opacity);
 };
 
+/** A cell fits three characters. */
+const formatCellCount = (count) =>
+  count < 1000 ? formatNumber(count) : `${formatNumber(count / 1000)}k`;
+
 const describeCells = (rows, weekdays) =>
   weekdays
     .flatMap((weekday) =>
@@ -59,7 +63,7 @@ const UrgeHeatmap = ({ rows }) => {
           numberOfLines={1}
           adjustsFontSizeToFit
         >
-          {formatNumber(count)}
+          {formatCellCount(count)}
         </AppText>
       )}
     </View>

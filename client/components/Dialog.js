@@ -36,6 +36,7 @@ const Dialog = ({ title, message, icon, color, onClose, children }) => {
         role="dialog"
         aria-label={title}
         aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >

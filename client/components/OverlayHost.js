@@ -17,7 +17,12 @@ const OverlayHost = ({ children }) => {
     <BlurTargetContext value={blurTargetRef}>
       <PortalProvider>
         <BlurTargetView ref={blurTargetRef} style={styles.fill}>
-          <View aria-hidden={hasOverlay} style={styles.fill}>
+          {/* Without `collapsable`, each change of aria-hidden would reparent the native navigator. */}
+          <View
+            collapsable={false}
+            aria-hidden={hasOverlay}
+            style={styles.fill}
+          >
             {children}
           </View>
         </BlurTargetView>

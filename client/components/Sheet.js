@@ -54,6 +54,7 @@ const Sheet = ({ title, description, onClose, children }) => {
             role="dialog"
             aria-label={title}
             aria-modal
+            accessibilityViewIsModal
             onAccessibilityEscape={onClose}
             style={[
               styles.content,

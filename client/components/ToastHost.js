@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { colors, radii, sizes, spacing } from "../constants/theme";
@@ -34,13 +35,21 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
   // The offset clears the tab bar and the breathing shortcut, and leaves the header and day count visible.
+  const barHeight = insets.bottom + sizes.tabBar;
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + sizes.tabBar + BREATHING_SHORTCUT_CLEARANCE}
-      keyboardOffset={0}
-    />
+    // The library avoids the keyboard on iOS only.
+    <KeyboardStickyView
+      offset={{ opened: barHeight }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={barHeight + BREATHING_SHORTCUT_CLEARANCE}
+      />
+    </KeyboardStickyView>
   );
 };
 

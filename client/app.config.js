@@ -93,6 +93,7 @@ module.exports = {
     "./plugins/withoutPushEntitlement",
     "./plugins/withAndroidShortcut",
     "./plugins/withAndroidBackupRules",
+    "./plugins/withAndroidWidgetProvider",
     [
       "./plugins/withAndroidDialogColors",
       { accentColor: PRIMARY_COLOR, backgroundColor: CARD_COLOR },

@@ -1,10 +1,10 @@
 const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
-const withAndroidResources = require("./withAndroidResources");
+const withAndroidFiles = require("./withAndroidFiles");
 
 /** From Android 12, `allowBackup: false` stops cloud backup but not device-to-device transfer. */
 module.exports = (config) =>
   withAndroidManifest(
-    withAndroidResources(config, ["xml/data_extraction_rules.xml"]),
+    withAndroidFiles(config, ["res/xml/data_extraction_rules.xml"]),
     (modConfig) => {
       const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
         modConfig.modResults,

@@ -1,10 +1,10 @@
 const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
-const withAndroidResources = require("./withAndroidResources");
+const withAndroidFiles = require("./withAndroidFiles");
 
 const RESOURCE_PATHS = [
-  "xml/shortcuts.xml",
-  "values/shortcut_strings.xml",
-  "drawable/ic_shortcut_breathe.xml",
+  "res/xml/shortcuts.xml",
+  "res/values/shortcut_strings.xml",
+  "res/drawable/ic_shortcut_breathe.xml",
 ];
 const METADATA_NAME = "android.app.shortcuts";
 
@@ -28,16 +28,13 @@ const addShortcutMetadata = (activity) => {
  * which is disabled while an alternate icon is in use.
  */
 module.exports = (config) =>
-  withAndroidManifest(
-    withAndroidResources(config, RESOURCE_PATHS),
-    (modConfig) => {
-      const { getMainActivityOrThrow, getMainApplicationOrThrow } =
-        AndroidConfig.Manifest;
-      const manifest = modConfig.modResults;
-      [
-        getMainActivityOrThrow(manifest),
-        ...getMainApplicationOrThrow(manifest)["activity-alias"],
-      ].forEach(addShortcutMetadata);
-      return modConfig;
-    },
-  );
+  withAndroidManifest(withAndroidFiles(config, RESOURCE_PATHS), (modConfig) => {
+    const { getMainActivityOrThrow, getMainApplicationOrThrow } =
+      AndroidConfig.Manifest;
+    const manifest = modConfig.modResults;
+    [
+      getMainActivityOrThrow(manifest),
+      ...getMainApplicationOrThrow(manifest)["activity-alias"],
+    ].forEach(addShortcutMetadata);
+    return modConfig;
+  });

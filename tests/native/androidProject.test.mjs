@@ -126,3 +126,24 @@ test("the interface is always dark", async () => {
     "dark",
   );
 });
+
+test("the widget's image provider is the one that checks its caller", () => {
+  assert.deepEqual(
+    application.provider.map((provider) => [
+      getName(provider),
+      provider.$["tools:node"],
+    ]),
+    [
+      ["com.reactnativeandroidwidget.RNWidgetImageProvider", "remove"],
+      ["app.morrow.WidgetImageProvider", undefined],
+    ],
+  );
+});
+
+test("the image provider's source is in the app", () => {
+  assert.ok(
+    fs.existsSync(
+      path.join(mainDirectory, "java/app/morrow/WidgetImageProvider.java"),
+    ),
+  );
+});

@@ -59,6 +59,16 @@ const listAppleModuleClasses = () => {
   );
 };
 
+/** Returns the React Native packages that are linked into the app on `platform`. */
+const listLinkedPackages = (platform) => {
+  const output = runCli(
+    "expo/bin/autolinking",
+    ["react-native-config", "--platform", platform, "--json"],
+    CLIENT_DIRECTORY,
+  );
+  return Object.keys(JSON.parse(output).dependencies);
+};
+
 /** Exports the workspace for both phones. Returns `{ bundlePath, sourceMap, assetPaths }` by platform. */
 const exportBundles = (workspace, { isBytecode = false } = {}) => {
   const outputDirectory = createTemporaryDirectory();
@@ -99,5 +109,6 @@ module.exports = {
   PLATFORMS,
   exportBundles,
   listAppleModuleClasses,
+  listLinkedPackages,
   prebuildCopy,
 };

@@ -10,12 +10,14 @@ const MAX_BLUR_INTENSITY = 1;
 
 export const createScreenPrivacyService = () => ({
   /** Hides the app in the app switcher. Android does so with FLAG_SECURE, which also blocks screenshots. */
-  setProtection: (isEnabled) => {
+  setProtection: async (isEnabled) => {
     if (Platform.OS === "ios") {
       return isEnabled
         ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : disableAppSwitcherProtectionAsync();
     }
-    return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+    // The library skips a repeated request, although a recreated activity has lost the flag.
+    await allowScreenCaptureAsync();
+    return isEnabled ? preventScreenCaptureAsync() : undefined;
   },
 });

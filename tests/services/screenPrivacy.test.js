@@ -4,8 +4,8 @@ import { createScreenPrivacyService } from "../../client/services/screenPrivacy"
 
 jest.mock("expo-screen-capture");
 
-test("protection is a full blur on iOS and FLAG_SECURE on Android", () => {
-  createScreenPrivacyService().setProtection(true);
+test("protection is a full blur on iOS and FLAG_SECURE on Android", async () => {
+  await createScreenPrivacyService().setProtection(true);
   expect({
     blurCalls: ScreenCapture.enableAppSwitcherProtectionAsync.mock.calls,
     flagCalls: ScreenCapture.preventScreenCaptureAsync.mock.calls,

@@ -12,6 +12,7 @@ const LockGate = ({ children }) => {
   return (
     <>
       <View
+        collapsable={false}
         aria-hidden={isLocked}
         style={[styles.content, isLocked && styles.hidden]}
       >

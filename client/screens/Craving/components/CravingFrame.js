@@ -11,6 +11,7 @@ const CravingFrame = ({ step, onClose, children }) => {
   const insets = useSafeAreaInsets();
   return (
     <View
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[
         styles.frame,

@@ -7,6 +7,7 @@ const AppSwitcherCover = () => (
     role="dialog"
     aria-label="Morrow"
     aria-modal
+    accessibilityViewIsModal
     style={StyleSheet.absoluteFill}
   >
     <BrandScreen />

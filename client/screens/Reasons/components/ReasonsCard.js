@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { AppText, Card, Icon, Stack } from "../../../components";
 import { sizes, spacing } from "../../../constants/theme";
 import { useRecordStore } from "../../../stores/recordStore";
-import { formatCount } from "../../../utils/format";
 
 const getContent = (reasons) => {
   if (reasons.length === 0) {
@@ -16,9 +15,6 @@ const getContent = (reasons) => {
   return {
     routeName: "Reasons",
     title: reasons[0].text,
-    caption:
-      reasons.length > 1 &&
-      `And ${formatCount(reasons.length - 1, "more reason")}`,
   };
 };
 

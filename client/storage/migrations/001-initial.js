@@ -10,8 +10,26 @@ const DECREMENT_OLD_TAGS = `
     AND tag IN (SELECT value FROM json_each(old.body, '$.tags'));
   DELETE FROM journal_tags WHERE entry_count = 0;`;
 
-// A search scans journal_search, and reads the row of an entry only if it matches.
 export default `
+  CREATE TABLE records (
+    id TEXT PRIMARY KEY NOT NULL,
+    type TEXT NOT NULL,
+    date TEXT,
+    updated_at INTEGER NOT NULL,
+    revision TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    dirty INTEGER NOT NULL,
+    search_text TEXT,
+    body TEXT
+  );
+  CREATE INDEX records_by_date ON records (type, date) WHERE deleted = 0;
+
+  CREATE TABLE local_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+  CREATE TRIGGER delete_record_draft AFTER UPDATE OF deleted ON records WHEN new.deleted BEGIN
+    DELETE FROM local_values WHERE key GLOB 'draft:*' || new.id;
+  END;
+
+  -- A search scans this index, and reads the row of an entry only if it matches.
   CREATE INDEX journal_search ON records (date, search_text)
   WHERE type = 'JournalEntry' AND deleted = 0;
 
@@ -31,4 +49,11 @@ export default `
   CREATE TRIGGER journal_tags_after_delete AFTER DELETE ON records
   WHEN old.type = 'JournalEntry'
   BEGIN ${DECREMENT_OLD_TAGS} END;
+
+  CREATE INDEX records_by_push_order
+    ON records (type NOT IN ('DrinkDay', 'Profile'), type) WHERE dirty = 1;
+
+  CREATE TABLE sync_quarantine (id TEXT PRIMARY KEY NOT NULL, envelope TEXT);
+
+  CREATE TABLE sync_deferred_versions (id TEXT PRIMARY KEY NOT NULL, version TEXT NOT NULL);
 `;

@@ -1,4 +1,4 @@
-import { getControl, openTab, pressControl } from "../support/actions";
+import { getControl, getText, openTab, pressControl } from "../support/actions";
 import { scrollDown, test } from "../support/screenshots";
 
 const START_TODAY = {
@@ -68,6 +68,9 @@ test("journey story", async ({ page, openApp, capture }) => {
 
 test("journey on the first day", async ({ page, openApp, capture }) => {
   await openApp({ ...START_TODAY, isCelebrationPending: true });
+  await getText(page, "Your first badge").evaluate((element) =>
+    element.scrollIntoView({ block: "center" }),
+  );
   await capture("journey-first-badge");
   await openTab(page, "Journey");
   await capture("journey-first-progress");

@@ -26,7 +26,12 @@ module.exports = defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "e2e/*.spec.js" },
-    { name: "bench", testMatch: "bench/*.bench.js", timeout: 900_000 },
+    {
+      name: "bench",
+      testMatch: "bench/*.bench.js",
+      timeout: 900_000,
+      use: { hasDiskProfile: true },
+    },
     createScreenshotProject("390", 390, 844, { safeAreaInsets: NOTCH_INSETS }),
     createScreenshotProject("320", 320, 568, { safeAreaInsets: { top: 20 } }),
     createScreenshotProject("430", 430, 932, {

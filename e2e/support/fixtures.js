@@ -45,6 +45,29 @@ export const test = base.extend({
     { scope: "worker" },
   ],
 
+  hasDiskProfile: [false, { option: true }],
+
+  /**
+   * Provides a function that opens a browser context with its own storage. An incognito context
+   * passes each SQLite page through IPC, so benchmarks use a profile on disk.
+   */
+  createContext: async (
+    { browser, launchOptions, hasDiskProfile },
+    provide,
+  ) => {
+    const contexts = [];
+    await provide(async () => {
+      const context = await (hasDiskProfile
+        ? browser.browserType().launchPersistentContext("", launchOptions)
+        : browser.newContext());
+      contexts.push(context);
+      return context;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+
+  context: async ({ createContext }, provide) => provide(await createContext()),
+
   openApp: async ({ page, previewUrl }, provide) => {
     const pageErrors = [];
     page.on("pageerror", (error) =>

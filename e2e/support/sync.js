@@ -12,11 +12,9 @@ export const syncFixtures = {
   },
 
   /** Each call opens a browser context with its own storage, and returns its page. */
-  openPhone: async ({ browser, previewUrl, syncServer }, provide) => {
-    const contexts = [];
+  openPhone: async ({ createContext, previewUrl, syncServer }, provide) => {
     await provide(async (options) => {
-      const context = await browser.newContext();
-      contexts.push(context);
+      const context = await createContext();
       const page = await context.newPage();
       await openPreview(page, previewUrl, {
         query: { syncUrl: syncServer.url },
@@ -24,7 +22,6 @@ export const syncFixtures = {
       });
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
   },
 };
 

@@ -56,11 +56,11 @@ const TodayScreen = () => {
         </>
       )}
       <QuickActionRow />
+      {!isDiscreet && <CelebrationHost progress={progress} />}
       {!isPlanFirst && <TonightPlanCard />}
       <ReasonsCard />
       {!isDiscreet && <CurrentTimelineCard progress={progress} />}
       <KeepCopyCard />
-      {!isDiscreet && <CelebrationHost progress={progress} />}
     </SunriseScreen>
   );
 };

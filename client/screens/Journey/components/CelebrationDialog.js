@@ -44,6 +44,7 @@ const CelebrationDialog = ({ badge, onShare, onClose }) => {
         role="dialog"
         aria-label={`New badge: ${title}`}
         aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         entering={FADE_IN}
         style={styles.page}

@@ -8,6 +8,7 @@ export { default as ChipGroup } from "./ChipGroup";
 export { default as ContentList } from "./ContentList";
 export { default as DateField } from "./DateField";
 export { default as Dialog } from "./Dialog";
+export { default as DiscreetGate } from "./DiscreetGate";
 export { default as Divider } from "./Divider";
 export { default as EditorScreen } from "./EditorScreen";
 export { default as EmptyState } from "./EmptyState";

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
+import { createDrinkDay } from "../support/factories";
 import { openJourney, selectTab } from "../support/openJourney";
-import { changeAppState, pressControl } from "../support/renderApp";
+import { changeAppState, pressControl, typeText } from "../support/renderApp";
 
 const DISCREET = { settings: { discreetMode: true } };
 
@@ -10,6 +11,12 @@ const queryYearDots = () =>
 const revealJourney = async () => {
   await openJourney(DISCREET);
   await pressControl("Show");
+};
+
+const revealDrinkDays = async () => {
+  await openJourney({ ...DISCREET, drinkDays: [createDrinkDay()] });
+  await pressControl("Show");
+  await pressControl(/^Drinking days/);
 };
 
 test("Journey is covered in discreet mode", async () => {
@@ -61,4 +68,27 @@ test("backgrounding closes a sheet opened from Journey", async () => {
   await pressControl(/money kept/);
   await changeAppState("background");
   expect(screen.queryByText("Kept so far")).toBeNull();
+});
+
+test("backgrounding covers the drinking days", async () => {
+  await revealDrinkDays();
+  await changeAppState("background");
+  expect(screen.queryByText(/15 January/)).toBeNull();
+});
+
+test("backgrounding covers the editor of a drinking day", async () => {
+  await revealDrinkDays();
+  await pressControl(/15 January/);
+  await changeAppState("background");
+  expect(screen.queryByLabelText("Date")).toBeNull();
+});
+
+test("the editor of a drinking day keeps its text while covered", async () => {
+  await revealDrinkDays();
+  await pressControl(/15 January/);
+  await typeText("Note", "A toast");
+  await changeAppState("background");
+  await changeAppState("active");
+  await pressControl("Show");
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("A toast");
 });

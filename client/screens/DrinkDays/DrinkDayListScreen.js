@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import {
   Card,
   ContentList,
+  DiscreetGate,
   EmptyState,
   IconButton,
   ListRow,
@@ -50,20 +51,22 @@ const DrinkDayListScreen = ({ navigation }) => {
         />
       }
     >
-      <ContentList
-        data={drinkDays}
-        renderItem={renderDrinkDay}
-        ListEmptyComponent={
-          <EmptyState
-            icon="calendar-clear-outline"
-            color="tertiary"
-            title="No drinking days"
-            message="If one comes, log it here without losing what you've built."
-            actionLabel="Log a day"
-            onAction={() => openDrinkDaySheet()}
-          />
-        }
-      />
+      <DiscreetGate>
+        <ContentList
+          data={drinkDays}
+          renderItem={renderDrinkDay}
+          ListEmptyComponent={
+            <EmptyState
+              icon="calendar-clear-outline"
+              color="tertiary"
+              title="No drinking days"
+              message="If one comes, log it here without losing what you've built."
+              actionLabel="Log a day"
+              onAction={() => openDrinkDaySheet()}
+            />
+          }
+        />
+      </DiscreetGate>
     </ScreenFrame>
   );
 };

@@ -1,7 +1,6 @@
 import { useState } from "react";
-import { ScreenFrame } from "../../components";
+import { DiscreetGate, ScreenFrame } from "../../components";
 import DayCalendarView from "./components/DayCalendarView";
-import DiscreetGate from "./components/DiscreetGate";
 
 /** Opens on the month that starts on `route.params.monthStartDate`. */
 const DayCalendarScreen = ({ route }) => {

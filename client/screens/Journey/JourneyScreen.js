@@ -1,8 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { ScreenFrame, SegmentedControl } from "../../components";
+import { DiscreetGate, ScreenFrame, SegmentedControl } from "../../components";
 import { spacing } from "../../constants/theme";
 import InsightsView from "../Insights/InsightsView";
-import DiscreetGate from "./components/DiscreetGate";
 import ProgressView from "./components/ProgressView";
 import TimelineView from "./components/TimelineView";
 import { useJourneyVisit } from "./useJourneyVisit";

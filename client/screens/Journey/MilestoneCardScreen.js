@@ -1,6 +1,5 @@
 import { useState } from "react";
-import { ScreenFrame } from "../../components";
-import DiscreetGate from "./components/DiscreetGate";
+import { DiscreetGate, ScreenFrame } from "../../components";
 import MilestoneCardView from "./components/MilestoneCardView";
 
 /** Previews and shares the badge of `route.params.dayCount`. */

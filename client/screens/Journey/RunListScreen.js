@@ -1,13 +1,13 @@
 import {
   AppText,
   ContentList,
+  DiscreetGate,
   ScreenFrame,
   SectionLabel,
   Stack,
 } from "../../components";
 import { findLongestRun, listEarlierRuns } from "../../domain/runs";
 import { useProgress } from "../../hooks/useProgress";
-import DiscreetGate from "./components/DiscreetGate";
 import RunCard from "./components/RunCard";
 
 const RunListScreen = () => {

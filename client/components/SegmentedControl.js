@@ -1,9 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { colors, radii, sizes, spacing } from "../constants/theme";
 import AppText from "./AppText";
 import PressableBox from "./PressableBox";
 
 const MAX_LABEL_FONT_SCALE = 1.3;
+// The role "tab" has no VoiceOver trait. The tab bar makes the same choice.
+const SEGMENT_ROLE = Platform.select({ ios: "button", default: "tab" });
 
 /** `options` are `{ value, label }`. */
 const SegmentedControl = ({ label, options, value, onChange }) => (
@@ -13,7 +15,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => (
       return (
         <PressableBox
           key={option.value}
-          role="tab"
+          role={SEGMENT_ROLE}
           label={option.label}
           aria-selected={isSelected}
           onPress={() => onChange(option.value)}

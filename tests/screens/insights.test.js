@@ -4,7 +4,12 @@ import {
   describeWeek,
 } from "../../client/screens/Insights/insightText";
 import { createJournalEntry, createUrge } from "../support/factories";
-import { pickDate, pressControl, renderApp } from "../support/renderApp";
+import {
+  pickDate,
+  pressControl,
+  renderApp,
+  selectTab,
+} from "../support/renderApp";
 
 const openInsights = async (records, isPremium = true) => {
   await renderApp({
@@ -12,8 +17,8 @@ const openInsights = async (records, isPremium = true) => {
     isPremium,
     records: { JournalEntry: [], Urge: [], DrinkDay: [], ...records },
   });
-  await pressControl("Journey", /button|tab/);
-  await pressControl("Insights", "tab");
+  await selectTab("Journey");
+  await selectTab("Insights");
 };
 
 test("a free user sees no figures", async () => {
@@ -54,7 +59,7 @@ test("a longer range includes older entries", async () => {
   await openInsights({
     JournalEntry: [createJournalEntry({ date: "2026-09-20" })],
   });
-  await pressControl("Year", "tab");
+  await selectTab("Year");
   expect(screen.getByText("You made time to write on 1 day")).toBeOnTheScreen();
 });
 

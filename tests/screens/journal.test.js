@@ -8,6 +8,7 @@ import {
   pickDate,
   pressControl,
   renderApp,
+  selectTab,
   typeText,
 } from "../support/renderApp";
 
@@ -18,7 +19,7 @@ const openJournal = async (fieldsList = []) => {
     fixture: "day-48",
     records: { JournalEntry: fieldsList.map(createJournalEntry) },
   });
-  await pressControl("Journal", /button|tab/);
+  await selectTab("Journal");
   return services;
 };
 

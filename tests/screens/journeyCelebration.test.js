@@ -2,13 +2,14 @@ import { act, screen } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { useLockStore } from "../../client/stores/lockStore";
 import { setMode } from "../../dev/fakeModes";
-import { openToday, selectTab } from "../support/openJourney";
+import { openToday } from "../support/openJourney";
 import {
   advanceTime,
   changeAppState,
   launchApp,
   pressControl,
   renderApp,
+  selectTab,
 } from "../support/renderApp";
 
 jest.mock("expo-haptics", () => ({

@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { createDrinkDay } from "../support/factories";
-import { openJourney, selectTab } from "../support/openJourney";
-import { changeAppState, pressControl, typeText } from "../support/renderApp";
+import { openJourney } from "../support/openJourney";
+import {
+  changeAppState,
+  pressControl,
+  selectTab,
+  typeText,
+} from "../support/renderApp";
 
 const DISCREET = { settings: { discreetMode: true } };
 

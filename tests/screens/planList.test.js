@@ -2,8 +2,13 @@ import { screen } from "@testing-library/react-native";
 import { useDrinkDaySheetStore } from "../../client/stores/drinkDaySheetStore";
 import { setMode } from "../../dev/fakeModes";
 import { createPlan } from "../support/factories";
-import { loadAllPlans, openPlanTab, pressPlanTab } from "../support/plans";
-import { advanceTime, pressControl, renderApp } from "../support/renderApp";
+import { loadAllPlans, openPlanTab } from "../support/plans";
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+  selectTab,
+} from "../support/renderApp";
 
 const passedPlan = createPlan({ at: "2027-01-20T00:30:00.000Z" });
 
@@ -83,7 +88,7 @@ test("a deleted plan comes back with Undo", async () => {
 test("a failed load can be retried", async () => {
   await renderApp({ fixture: "day-48" });
   setMode("database", "reads-fail");
-  await pressPlanTab();
+  await selectTab("Plan");
   setMode("database", "working");
   await pressControl("Try again");
   expect(screen.getByText("Coming up")).toBeOnTheScreen();

@@ -1,11 +1,8 @@
-import { Platform } from "react-native";
 import { readRecords } from "../../client/storage/recordReads";
 import { runQuery } from "../../client/stores/recordStore";
-import { pressControl, renderApp } from "./renderApp";
+import { renderApp, selectTab } from "./renderApp";
 
-/** React Navigation gives a tab the role "button" on iOS. */
-export const pressPlanTab = () =>
-  pressControl("Plan", Platform.select({ ios: "button", android: "tab" }));
+export const pressPlanTab = () => selectTab("Plan");
 
 /** Renders the app with only `plans`, on the Plan tab, and returns the services. */
 export const openPlanTab = async (plans = [], options) => {

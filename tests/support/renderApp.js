@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import App from "../../client/App";
 import { createTestServices } from "./testServices";
 
@@ -27,6 +27,10 @@ export const pressControl = async (name, role = "button") => {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(SETTLE_DURATION_MS);
 };
+
+/** Presses a tab of the tab bar or a segment of a `SegmentedControl`. */
+export const selectTab = (name) =>
+  pressControl(name, Platform.select({ ios: "button", android: "tab" }));
 
 export const typeText = async (label, text) => {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { getNightDate } from "../../domain/dates";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useDeleteWithUndo } from "../../hooks/useDeleteWithUndo";
 import { openDrinkDaySheet } from "../../stores/drinkDaySheetStore";
 import { setPlanStatus } from "../../stores/plans";
-import { deleteRecordWithUndo } from "../../utils/deleteRecordWithUndo";
 import { showUndoToast } from "../../utils/toast";
 
 const STATUS_MESSAGES = {
@@ -28,10 +28,7 @@ export const usePlanActions = (plan) => {
     openDrinkDaySheet({ date: getNightDate(plan.at) });
   });
 
-  const [deletePlan] = useAsyncAction(async () => {
-    await deleteRecordWithUndo("Plan", plan, "Plan deleted.");
-    navigation.goBack();
-  }, "That couldn't be deleted. Please try again.");
+  const deleteWithUndo = useDeleteWithUndo("Plan", navigation.goBack);
 
-  return { changeStatus, reportDrink, deletePlan };
+  return { changeStatus, reportDrink, deletePlan: () => deleteWithUndo(plan) };
 };

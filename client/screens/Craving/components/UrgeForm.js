@@ -14,10 +14,9 @@ import {
   getUrgeFormValues,
   urgeFormSchema,
 } from "../../../domain/urges";
-import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useDeleteWithUndo } from "../../../hooks/useDeleteWithUndo";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { saveUrge } from "../../../stores/urges";
-import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
 import QuestionCard from "./QuestionCard";
 import UrgeQuestions from "./UrgeQuestions";
 
@@ -41,10 +40,7 @@ const UrgeForm = ({ title, urge }) => {
   const handleChangeAnswers = (answers) =>
     Object.entries(answers).forEach(([name, value]) => setValue(name, value));
 
-  const [handleDelete] = useAsyncAction(async () => {
-    await deleteRecordWithUndo("Urge", urge, "Craving deleted.");
-    navigation.goBack();
-  }, "That couldn't be deleted. Please try again.");
+  const deleteWithUndo = useDeleteWithUndo("Urge", navigation.goBack);
 
   return (
     <EditorScreen title={title} editor={editor}>
@@ -67,7 +63,7 @@ const UrgeForm = ({ title, urge }) => {
         color="danger"
         icon="trash-outline"
         label="Delete craving"
-        onPress={handleDelete}
+        onPress={() => deleteWithUndo(urge)}
       />
     </EditorScreen>
   );

@@ -8,12 +8,11 @@ import {
 } from "../../../components";
 import { createDrinkDayFormSchema } from "../../../domain/drinkDays";
 import { LIMITS } from "../../../domain/schemas";
-import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useDeleteWithUndo } from "../../../hooks/useDeleteWithUndo";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { useProfile } from "../../../hooks/useProfile";
 import { useToday } from "../../../hooks/useToday";
 import { saveRecord } from "../../../stores/recordStore";
-import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
 import ResetChoiceField from "./ResetChoiceField";
 
 const DrinkDayForm = ({ title, drinkDay }) => {
@@ -42,10 +41,7 @@ const DrinkDayForm = ({ title, drinkDay }) => {
   });
   const { control } = editor.form;
 
-  const [handleDelete] = useAsyncAction(async () => {
-    await deleteRecordWithUndo("DrinkDay", drinkDay, "Drinking day removed.");
-    navigation.goBack();
-  });
+  const deleteWithUndo = useDeleteWithUndo("DrinkDay", navigation.goBack);
 
   return (
     <DiscreetGate screenTitle={title}>
@@ -70,7 +66,7 @@ const DrinkDayForm = ({ title, drinkDay }) => {
           color="danger"
           icon="trash-outline"
           label="Remove this day"
-          onPress={handleDelete}
+          onPress={() => deleteWithUndo(drinkDay)}
         />
       </EditorScreen>
     </DiscreetGate>

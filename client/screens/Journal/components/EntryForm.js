@@ -9,11 +9,10 @@ import {
 } from "../../../components";
 import { createEntryFormSchema } from "../../../domain/journal";
 import { LIMITS } from "../../../domain/schemas";
-import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useDeleteWithUndo } from "../../../hooks/useDeleteWithUndo";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { useToday } from "../../../hooks/useToday";
 import { createRecordId, saveRecord } from "../../../stores/recordStore";
-import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
 import { showErrorToast, showToast } from "../../../utils/toast";
 import MoodField from "./MoodField";
 import PromptPicker from "./PromptPicker";
@@ -60,10 +59,7 @@ const EntryForm = ({ entry, initialDate }) => {
   const handleUsePrompt = (prompt) =>
     setValue("text", `${getValues("text").trim()}\n\n${prompt}\n`.trimStart());
 
-  const [handleDelete] = useAsyncAction(async () => {
-    await deleteRecordWithUndo("JournalEntry", entry, "Entry deleted.");
-    navigation.goBack();
-  }, "That couldn't be deleted. Please try again.");
+  const deleteWithUndo = useDeleteWithUndo("JournalEntry", navigation.goBack);
 
   return (
     <EditorScreen title={entry ? "Entry" : "New entry"} editor={editor}>
@@ -93,7 +89,7 @@ const EntryForm = ({ entry, initialDate }) => {
           color="danger"
           icon="trash-outline"
           label="Delete entry"
-          onPress={handleDelete}
+          onPress={() => deleteWithUndo(entry)}
         />
       )}
     </EditorScreen>

@@ -1,11 +1,10 @@
 import { StyleSheet } from "react-native";
 import { AppText, Button, Card, Sheet, Stack } from "../../../components";
 import { filterDrinkDaysByDate } from "../../../domain/dayStatuses";
-import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useDeleteWithUndo } from "../../../hooks/useDeleteWithUndo";
 import { useProfile } from "../../../hooks/useProfile";
 import { useToday } from "../../../hooks/useToday";
 import { useRecordStore } from "../../../stores/recordStore";
-import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
 import { formatRelativeDate } from "../../../utils/format";
 
 /** Lists the DrinkDay records of `date`. Two devices can each have logged one. */
@@ -14,10 +13,7 @@ const DrinkDateSheet = ({ date, onEdit, onClose }) => {
   const profile = useProfile();
   const drinkDays = useRecordStore((state) => state.drinkDays);
 
-  const [handleRemove] = useAsyncAction(async (drinkDay) => {
-    await deleteRecordWithUndo("DrinkDay", drinkDay, "Drinking day removed.");
-    onClose();
-  }, "That couldn't be removed. Please try again.");
+  const deleteWithUndo = useDeleteWithUndo("DrinkDay", onClose);
 
   const renderDrinkDay = (drinkDay) => (
     <Card key={drinkDay.id} tone="tertiary">
@@ -38,7 +34,7 @@ const DrinkDateSheet = ({ date, onEdit, onClose }) => {
           color="danger"
           icon="trash-outline"
           label="Remove"
-          onPress={() => handleRemove(drinkDay)}
+          onPress={() => deleteWithUndo(drinkDay)}
           style={styles.action}
         />
         <Button

@@ -8,11 +8,10 @@ import {
 } from "../../../components";
 import { reasonFormSchema } from "../../../domain/reasons";
 import { LIMITS } from "../../../domain/schemas";
-import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useDeleteWithUndo } from "../../../hooks/useDeleteWithUndo";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { saveReasonText } from "../../../stores/reasons";
 import { createRecordId } from "../../../stores/recordStore";
-import { deleteRecordWithUndo } from "../../../utils/deleteRecordWithUndo";
 
 const ReasonForm = ({ title, reason }) => {
   const navigation = useNavigation();
@@ -25,10 +24,7 @@ const ReasonForm = ({ title, reason }) => {
     onSaved: navigation.goBack,
   });
 
-  const [handleDelete] = useAsyncAction(async () => {
-    await deleteRecordWithUndo("Reason", reason, "Reason deleted.");
-    navigation.goBack();
-  }, "That couldn't be deleted. Please try again.");
+  const deleteWithUndo = useDeleteWithUndo("Reason", navigation.goBack);
 
   return (
     <EditorScreen title={title} editor={editor}>
@@ -47,7 +43,7 @@ const ReasonForm = ({ title, reason }) => {
           color="danger"
           icon="trash-outline"
           label="Delete reason"
-          onPress={handleDelete}
+          onPress={() => deleteWithUndo(reason)}
         />
       ) : (
         <NoticeCard

@@ -1,10 +1,9 @@
-import { FlatList, StyleSheet } from "react-native";
-import { spacing } from "../constants/theme";
-import { useScrollPadding } from "../hooks/useScrollPadding";
+import { FlatList } from "react-native";
+import { useScrollContentStyle } from "../hooks/useScrollContentStyle";
 
 /** A virtualized list with the gutter, whose end scrolls clear of the breathing shortcut. */
 const ContentList = ({ contentContainerStyle, ...listProps }) => {
-  const paddingBottom = useScrollPadding();
+  const contentStyle = useScrollContentStyle(contentContainerStyle);
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
@@ -12,23 +11,10 @@ const ContentList = ({ contentContainerStyle, ...listProps }) => {
       indicatorStyle="white"
       initialNumToRender={8}
       windowSize={7}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom },
-        contentContainerStyle,
-      ]}
+      contentContainerStyle={contentStyle}
       {...listProps}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-  },
-});
 
 export default ContentList;

@@ -1,21 +1,23 @@
 import { StyleSheet } from "react-native";
 import { spacing } from "../constants/theme";
-import AppText from "./AppText";
 import Button from "./Button";
-import HorizonIllustration from "./HorizonIllustration";
-import Stack from "./Stack";
+import PageIntro from "./PageIntro";
 
-const EmptyState = ({ icon, color, title, message, actionLabel, onAction }) => (
-  <Stack gap="lg" style={styles.container}>
-    <HorizonIllustration icon={icon} color={color} />
-    <Stack gap="xs">
-      <AppText variant="heading" role="heading" align="center">
-        {title}
-      </AppText>
-      <AppText color="muted" align="center">
-        {message}
-      </AppText>
-    </Stack>
+const EmptyState = ({
+  icon,
+  color = "primary",
+  title,
+  message,
+  actionLabel,
+  onAction,
+}) => (
+  <PageIntro
+    icon={icon}
+    color={color}
+    title={title}
+    message={message}
+    style={styles.container}
+  >
     {actionLabel && (
       <Button
         label={actionLabel}
@@ -24,14 +26,13 @@ const EmptyState = ({ icon, color, title, message, actionLabel, onAction }) => (
         style={styles.action}
       />
     )}
-  </Stack>
+  </PageIntro>
 );
 
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
   action: { alignSelf: "center", paddingHorizontal: spacing.xxl },

@@ -1,36 +1,19 @@
-import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { spacing } from "../constants/theme";
-import {
-  BREATHING_SHORTCUT_CLEARANCE,
-  useScrollPadding,
-} from "../hooks/useScrollPadding";
+import { useScrollContentStyle } from "../hooks/useScrollContentStyle";
+import { BREATHING_SHORTCUT_CLEARANCE } from "../hooks/useScrollPadding";
 
 /** A scroll view with the gutter. Its end and its caret stay clear of the keyboard and the breathing shortcut. */
 const ScrollContent = ({ contentContainerStyle, ...scrollViewProps }) => {
-  const paddingBottom = useScrollPadding();
+  const contentStyle = useScrollContentStyle(contentContainerStyle);
   return (
     <KeyboardAwareScrollView
       bottomOffset={BREATHING_SHORTCUT_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom },
-        contentContainerStyle,
-      ]}
+      contentContainerStyle={contentStyle}
       {...scrollViewProps}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-  },
-});
 
 export default ScrollContent;

@@ -29,6 +29,7 @@ export { default as NoticeCard } from "./NoticeCard";
 export { default as OptionCard } from "./OptionCard";
 export { default as OverlayHost } from "./OverlayHost";
 export { default as PagedList } from "./PagedList";
+export { default as PageIntro } from "./PageIntro";
 export { default as PressableBox } from "./PressableBox";
 export { default as ProgressBar } from "./ProgressBar";
 export { default as QueryFallback } from "./QueryFallback";

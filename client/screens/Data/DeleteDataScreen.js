@@ -1,9 +1,14 @@
 import * as v from "valibot";
-import { Button, FormTextField, NoticeCard, Screen } from "../../components";
+import {
+  Button,
+  FormTextField,
+  NoticeCard,
+  PageIntro,
+  Screen,
+} from "../../components";
 import { useSaveForm } from "../../hooks/useSaveForm";
 import { deleteAllData } from "../../stores/dataDeletion";
 import { showErrorToast } from "../../utils/toast";
-import PageIntro from "./components/PageIntro";
 
 const CONFIRMATION_SCHEMA = v.object({
   confirmation: v.pipe(

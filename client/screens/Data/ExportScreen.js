@@ -1,10 +1,9 @@
-import { AppText, Screen } from "../../components";
+import { AppText, PageIntro, Screen } from "../../components";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useQuery } from "../../hooks/useQuery";
 import { exportAllData, exportJournal } from "../../stores/dataExport";
 import { loadRecordCount } from "../../stores/recordStore";
 import ExportCard from "./components/ExportCard";
-import PageIntro from "./components/PageIntro";
 
 const FAILED_MESSAGE =
   "The file couldn't be made. If your phone is low on storage, free some space and try again.";

@@ -1,6 +1,11 @@
-import { Button, ListRow, ListSection, Screen } from "../../components";
+import {
+  Button,
+  ListRow,
+  ListSection,
+  PageIntro,
+  Screen,
+} from "../../components";
 import sections from "../../content/privacy.json";
-import PageIntro from "./components/PageIntro";
 
 const PrivacyScreen = ({ navigation }) => (
   <Screen title="Your privacy">

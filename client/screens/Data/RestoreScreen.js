@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
-import { Button, Card, ProgressBar, Screen } from "../../components";
-import PageIntro from "./components/PageIntro";
+import { Button, Card, PageIntro, ProgressBar, Screen } from "../../components";
 import RestoreSummary from "./components/RestoreSummary";
 import TransferSteps from "./components/TransferSteps";
 import { describeFileError } from "./restoreMessages";

@@ -1,7 +1,6 @@
-import { Button, Screen } from "../../components";
+import { Button, PageIntro, Screen } from "../../components";
 import { useIsSyncOn } from "../../hooks/useIsSyncOn";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
-import PageIntro from "../Data/components/PageIntro";
 import JoinProgressView from "./components/JoinProgressView";
 import StartDateConflictView from "./components/StartDateConflictView";
 import SyncAvailabilityGate from "./components/SyncAvailabilityGate";

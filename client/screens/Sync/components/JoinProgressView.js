@@ -1,12 +1,11 @@
 import { ActivityIndicator } from "react-native";
-import { Button } from "../../../components";
+import { Button, PageIntro } from "../../../components";
 import { colors } from "../../../constants/theme";
 import { getSyncStatus } from "../../../domain/syncStatus";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { syncNow } from "../../../stores/syncEngine";
 import { useSyncStatusStore } from "../../../stores/syncStatusStore";
 import { forgetSyncCode } from "../../../stores/syncStore";
-import PageIntro from "../../Data/components/PageIntro";
 import { STATUS_TEXT } from "../statusText";
 import SyncProgress from "./SyncProgress";
 

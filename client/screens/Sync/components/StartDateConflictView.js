@@ -1,9 +1,8 @@
 import { useState } from "react";
-import { Button, StartDateChoice } from "../../../components";
+import { Button, PageIntro, StartDateChoice } from "../../../components";
 import { getEarlierDate } from "../../../domain/dates";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { resolveStartDateConflict } from "../../../stores/syncStore";
-import PageIntro from "../../Data/components/PageIntro";
 
 const StartDateConflictView = ({ localDate, syncedDate }) => {
   const [selectedDate, setSelectedDate] = useState(null);

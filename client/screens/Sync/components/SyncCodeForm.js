@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import * as v from "valibot";
-import { Button, FormTextField } from "../../../components";
+import { Button, FormTextField, PageIntro } from "../../../components";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useSaveForm } from "../../../hooks/useSaveForm";
 import { useSyncStatusStore } from "../../../stores/syncStatusStore";
@@ -12,7 +12,6 @@ import {
 } from "../../../stores/syncStore";
 import { getErrorReason } from "../../../sync/errors";
 import { syncCodeSchema } from "../../../sync/syncCode";
-import PageIntro from "../../Data/components/PageIntro";
 import ReplaceCodeDialog from "./ReplaceCodeDialog";
 
 const formSchema = v.object({ code: syncCodeSchema });

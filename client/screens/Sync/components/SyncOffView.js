@@ -1,11 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { Button, ListRow, ListSection, NoticeCard } from "../../../components";
+import {
+  Button,
+  ListRow,
+  ListSection,
+  NoticeCard,
+  PageIntro,
+} from "../../../components";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useSettingsStore } from "../../../stores/settingsStore";
 import { useSyncStatusStore } from "../../../stores/syncStatusStore";
 import { startNewSync } from "../../../stores/syncStore";
-import PageIntro from "../../Data/components/PageIntro";
 import ReplaceCodeDialog from "./ReplaceCodeDialog";
 import SyncPausedView from "./SyncPausedView";
 

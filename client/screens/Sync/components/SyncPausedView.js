@@ -1,8 +1,13 @@
 import { useState } from "react";
-import { Button, Dialog, ListRow, ListSection } from "../../../components";
+import {
+  Button,
+  Dialog,
+  ListRow,
+  ListSection,
+  PageIntro,
+} from "../../../components";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { deleteSyncedCopy, turnSyncOn } from "../../../stores/syncStore";
-import PageIntro from "../../Data/components/PageIntro";
 
 /** Sync is off, and this phone still has its code. */
 const SyncPausedView = ({ onEnterCode, onStartAgain }) => {

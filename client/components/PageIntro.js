@@ -1,9 +1,19 @@
 import { StyleSheet } from "react-native";
-import { AppText, HorizonIllustration, Stack } from "../../../components";
-import { spacing } from "../../../constants/theme";
+import { spacing } from "../constants/theme";
+import AppText from "./AppText";
+import HorizonIllustration from "./HorizonIllustration";
+import Stack from "./Stack";
 
-const PageIntro = ({ icon, color = "secondary", title, message }) => (
-  <Stack gap="lg" style={styles.intro}>
+/** An illustration above a centred `title` and `message`. `children` follow the message. */
+const PageIntro = ({
+  icon,
+  color = "secondary",
+  title,
+  message,
+  style,
+  children,
+}) => (
+  <Stack gap="lg" style={[styles.intro, style]}>
     <HorizonIllustration icon={icon} color={color} />
     <Stack gap="xs">
       <AppText variant="heading" role="heading" align="center">
@@ -13,6 +23,7 @@ const PageIntro = ({ icon, color = "secondary", title, message }) => (
         {message}
       </AppText>
     </Stack>
+    {children}
   </Stack>
 );
 

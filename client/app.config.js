@@ -63,6 +63,8 @@ module.exports = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Without it, Android 12 and later deliver reminders late.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
@@ -99,6 +101,8 @@ module.exports = {
       { accentColor: PRIMARY_COLOR, backgroundColor: CARD_COLOR },
     ],
     "./plugins/withAppShortcuts",
+    // An app built with the iOS 27 SDK does not launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
       {

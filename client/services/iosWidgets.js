@@ -1,14 +1,12 @@
 import { ExtensionStorage } from "@bacons/apple-targets";
 import { requireNativeModule } from "expo";
 import { Directory, File, Paths } from "expo-file-system";
-import * as QuickActions from "expo-quick-actions";
 import { Platform } from "react-native";
 import {
   getIsPaired,
   updateApplicationContext,
   watchEvents,
 } from "react-native-watch-connectivity";
-import { BREATHING_LINK } from "../widgets/links";
 import { listIosSurfaces } from "../widgets/surfaces";
 
 // targets/widget/_shared/AppGroup.swift uses the same names.
@@ -33,7 +31,6 @@ const writeSnapshotFile = async (snapshot) => {
 export const createIosWidgetService = () => {
   const systemShortcuts = requireNativeModule("SystemShortcuts");
   const sharedDefaults = new ExtensionStorage(APP_GROUP_ID);
-  let isLaunchActionPending = Boolean(QuickActions.initial);
 
   return {
     writeSnapshot: async (snapshot) => {
@@ -74,7 +71,7 @@ export const createIosWidgetService = () => {
       };
     },
 
-    /** An App Intent can run before JavaScript starts, so it leaves its link in the App Group. */
+    /** An App Intent or the app-icon action can run before JavaScript starts, so it leaves its link in the App Group. */
     subscribeToShortcutLinks: (listener) => {
       const deliverPendingLink = () => {
         const link = sharedDefaults.get(PENDING_LINK_KEY);
@@ -83,17 +80,12 @@ export const createIosWidgetService = () => {
           listener(link);
         }
       };
-      const subscriptions = [
-        systemShortcuts.addListener("onIntentPerformed", deliverPendingLink),
-        QuickActions.addListener(() => listener(BREATHING_LINK)),
-      ];
+      const subscription = systemShortcuts.addListener(
+        "onIntentPerformed",
+        deliverPendingLink,
+      );
       deliverPendingLink();
-      if (isLaunchActionPending) {
-        isLaunchActionPending = false;
-        listener(BREATHING_LINK);
-      }
-      return () =>
-        subscriptions.forEach((subscription) => subscription.remove());
+      return () => subscription.remove();
     },
   };
 };

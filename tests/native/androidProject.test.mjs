@@ -27,6 +27,7 @@ test("the app declares only the permissions that it uses", () => {
   assert.deepEqual(listPermissions({ isRemoved: false }), [
     "INTERNET",
     "READ_CALENDAR",
+    "SCHEDULE_EXACT_ALARM",
     "USE_BIOMETRIC",
     "USE_FINGERPRINT",
     "VIBRATE",

@@ -171,3 +171,11 @@ for (const className of ["BackupExclusionModule", "SystemShortcutsModule"]) {
     assert.ok(listAppleModuleClasses().includes(className));
   });
 }
+
+test("the app uses the scene life cycle", () => {
+  const { UIApplicationSceneManifest } = readPlist("Morrow", "INFOPLIST_FILE");
+  const [scene] =
+    UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+});

@@ -17,7 +17,6 @@ export const nativeModules = {
     modelIdentifier: "iPhone17,1",
     ...createEmitter("SystemShortcuts"),
   },
-  ExpoQuickActions: createEmitter("ExpoQuickActions"),
   ExtensionStorage: {
     get: (key, suite) => sharedDefaults.get(`${suite}/${key}`) ?? null,
     remove: (key, suite) => sharedDefaults.delete(`${suite}/${key}`),

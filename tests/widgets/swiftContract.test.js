@@ -82,3 +82,14 @@ test("the watch breathes in for 4 s, holds for 4 s and breathes out for 6 s", ()
     "6",
   ]);
 });
+
+test.each([
+  BREATHING_LINK,
+  "group.app.morrow",
+  "pendingLink",
+  "MorrowIntentPerformed",
+])("the app-icon action uses the name %s", (name) => {
+  expect(
+    readClientFile("modules/system-shortcuts/ios/QuickActionSubscriber.swift"),
+  ).toContain(`"${name}"`);
+});

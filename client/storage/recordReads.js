@@ -4,6 +4,10 @@ export const selectRecords = async (connection, sql, parameters) => {
   return rows.map(({ body }) => JSON.parse(body));
 };
 
+/** Runs `sql`, which selects one row with a `count` column, and returns the count. */
+export const selectCount = async (connection, sql, parameters = []) =>
+  (await connection.getFirstAsync(sql, parameters)).count;
+
 /** Returns null if the record is missing or deleted. */
 export const readRecord = async (connection, id) => {
   const [record] = await selectRecords(
@@ -36,10 +40,9 @@ export const readRecordsInRange = (connection, type, { start, end }) =>
     [type, start, end],
   );
 
-export const countRecords = async (connection, type) => {
-  const { recordCount } = await connection.getFirstAsync(
-    "SELECT count(*) AS recordCount FROM records WHERE type = ? AND deleted = 0",
+export const countRecords = (connection, type) =>
+  selectCount(
+    connection,
+    "SELECT count(*) AS count FROM records WHERE type = ? AND deleted = 0",
     [type],
   );
-  return recordCount;
-};

@@ -1,3 +1,5 @@
+import { selectCount } from "./recordReads";
+
 // Records that could not be synced. `envelope` is null for a local record that is too large to push.
 
 export const addToQuarantine = (connection, entries) =>
@@ -20,12 +22,8 @@ export const readQuarantinedEnvelopes = async (connection) => {
   return rows.map(({ envelope }) => JSON.parse(envelope));
 };
 
-export const countQuarantinedRecords = async (connection) => {
-  const { recordCount } = await connection.getFirstAsync(
-    "SELECT count(*) AS recordCount FROM sync_quarantine",
-  );
-  return recordCount;
-};
+export const countQuarantinedRecords = (connection) =>
+  selectCount(connection, "SELECT count(*) AS count FROM sync_quarantine");
 
 export const clearQuarantine = (connection) =>
   connection.runAsync("DELETE FROM sync_quarantine");

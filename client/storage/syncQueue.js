@@ -1,5 +1,6 @@
 // The sync queue is the set of dirty rows. Its retry state is in AsyncStorage.
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { selectCount } from "./recordReads";
 
 const QUEUE_STATE_KEY = "syncQueue";
 
@@ -31,12 +32,11 @@ export const readDirtyRows = (connection, limit) =>
     [limit],
   );
 
-export const countDirtyRows = async (connection) => {
-  const { rowCount } = await connection.getFirstAsync(
-    "SELECT count(*) AS rowCount FROM records WHERE dirty = 1",
+export const countDirtyRows = (connection) =>
+  selectCount(
+    connection,
+    "SELECT count(*) AS count FROM records WHERE dirty = 1",
   );
-  return rowCount;
-};
 
 export const markAllRowsDirty = (connection) =>
   connection.runAsync("UPDATE records SET dirty = 1 WHERE dirty = 0");

@@ -7,6 +7,7 @@ import { summarizeRestore } from "../domain/restorePlan";
 import { RECORD_TYPES } from "../domain/schemas";
 import { writeLastExportTime } from "../storage/exportQueries";
 import { readRestorePlan, writeRestore } from "../storage/restoreQueries";
+import { createYieldPoint } from "../utils/yieldPoint";
 import { refreshCopyReminder } from "./copyReminderStore";
 import { getServices } from "./dependencies";
 import { commitChanges, runQuery } from "./recordStore";
@@ -15,14 +16,8 @@ const MAX_BLOCKING_DURATION_MS = 40;
 
 /** Wraps `onProgress` so that awaiting it lets the UI render at least every `MAX_BLOCKING_DURATION_MS`. */
 const createYieldingReporter = (onProgress) => {
-  let lastYieldTime = performance.now();
-  return async (fraction) => {
-    if (performance.now() - lastYieldTime >= MAX_BLOCKING_DURATION_MS) {
-      onProgress(fraction);
-      await new Promise((resolve) => setTimeout(resolve));
-      lastYieldTime = performance.now();
-    }
-  };
+  const yieldIfDue = createYieldPoint(MAX_BLOCKING_DURATION_MS);
+  return (fraction) => yieldIfDue(() => onProgress(fraction));
 };
 
 /** Returns `{ name, bytes }`, or null if the user cancels. */

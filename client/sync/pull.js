@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "../domain/batches";
 import { mergeVersions } from "../storage/recordWrites";
 import {
   readCheckpoint,
@@ -13,13 +14,13 @@ import {
 import { clearDirtyFlags, findCurrentIds } from "../storage/syncQueue";
 import { decryptEnvelope } from "./envelope";
 import { DAY_COUNT_TYPES } from "./join";
-import { commitSession, createYieldPoint } from "./session";
+import { commitSession, createSessionYieldPoint } from "./session";
 
-/** `mergeVersions` validates synchronously, so a page is merged in chunks. */
-const MERGE_CHUNK_SIZE = 100;
+/** `mergeVersions` validates synchronously, so a page is merged in batches. */
+const MERGE_BATCH_SIZE = 100;
 
 const decryptEnvelopes = async (session, envelopes) => {
-  const yieldIfDue = createYieldPoint(session);
+  const yieldIfDue = createSessionYieldPoint(session);
   const versions = [];
   const rejectedEntries = [];
   for (const envelope of envelopes) {
@@ -37,15 +38,8 @@ const storeVersions = async (connection, versions, isJoining) => {
   const isDeferred = ({ type }) => isJoining && DAY_COUNT_TYPES.includes(type);
   await deferVersions(connection, versions.filter(isDeferred));
   const mergedVersions = versions.filter((version) => !isDeferred(version));
-  for (
-    let start = 0;
-    start < mergedVersions.length;
-    start += MERGE_CHUNK_SIZE
-  ) {
-    await mergeVersions(
-      connection,
-      mergedVersions.slice(start, start + MERGE_CHUNK_SIZE),
-    );
+  for (const batch of splitIntoBatches(mergedVersions, MERGE_BATCH_SIZE)) {
+    await mergeVersions(connection, batch);
   }
   return [...new Set(mergedVersions.map(({ type }) => type))];
 };

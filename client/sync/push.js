@@ -6,13 +6,13 @@ import {
 } from "../storage/syncQueue";
 import { encryptRow } from "./envelope";
 import { isOversized, MAX_BATCH_RECORD_COUNT } from "./limits";
-import { commitSession, createYieldPoint } from "./session";
+import { commitSession, createSessionYieldPoint } from "./session";
 
 const TARGET_BATCH_BYTE_COUNT = 256_000;
 const ENVELOPE_HEADER_BYTE_COUNT = 150;
 
 const encryptBatch = async (session, rows) => {
-  const yieldIfDue = createYieldPoint(session);
+  const yieldIfDue = createSessionYieldPoint(session);
   const envelopes = [];
   let byteCount = 0;
   for (const row of rows) {

@@ -1,5 +1,6 @@
 // A session is the dependencies of one sync: `{ database, transport, keys, signal, onProgress, onChange }`.
 // `onProgress` receives `{ phase, doneCount, totalCount }`, and `onChange` the record types of a commit.
+import { createYieldPoint } from "../utils/yieldPoint";
 import { throwIfAborted } from "./errors";
 
 const TIME_SLICE_MS = 12;
@@ -11,14 +12,11 @@ export const commitSession = ({ database, signal }, write) =>
     return write(connection);
   });
 
-/** Returns a function to await in a CPU-bound loop. It yields to the event loop once per time slice. */
-export const createYieldPoint = ({ signal }) => {
-  let sliceStartTime = performance.now();
+/** Returns a function to await in a CPU-bound loop. It rejects once the session is aborted. */
+export const createSessionYieldPoint = ({ signal }) => {
+  const yieldIfDue = createYieldPoint(TIME_SLICE_MS);
   return async () => {
-    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      throwIfAborted(signal);
-      sliceStartTime = performance.now();
-    }
+    await yieldIfDue();
+    throwIfAborted(signal);
   };
 };

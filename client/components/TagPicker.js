@@ -1,6 +1,5 @@
 import { useState } from "react";
-import * as v from "valibot";
-import { tagsSchema } from "../domain/schemas";
+import { getTagsError } from "../domain/schemas";
 import { getTagKey, removeDuplicateTags } from "../domain/text";
 import Button from "./Button";
 import Chip from "./Chip";
@@ -28,7 +27,7 @@ const TagPicker = ({
   const selectedTags = inputText?.trim() ? value.slice(0, -1) : value;
   const selectedKeys = selectedTags.map(getTagKey);
   const tags = removeDuplicateTags([...suggestions, ...selectedTags]);
-  const error = v.safeParse(tagsSchema, value).issues?.[0].message;
+  const error = getTagsError(value);
 
   const handleChangeText = (text) => {
     setInputText(text);

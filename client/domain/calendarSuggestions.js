@@ -1,6 +1,6 @@
 import eventKeywords from "../content/eventKeywords.json";
 import { createLocalInstant } from "./dates";
-import { DEFAULT_PLAN_TIME, hasPlanPassed } from "./plans";
+import { comparePlans, DEFAULT_PLAN_TIME, hasPlanPassed } from "./plans";
 import { normalizeSearchText } from "./text";
 
 /** Returns the words of `text` with a space around each, so that a substring match is a whole-word match. */
@@ -55,7 +55,7 @@ export const listCalendarSuggestions = ({ events, handledEventIds, now }) => {
   }
   return [...suggestionsByKey.values()]
     .filter((suggestion) => !hasPlanPassed(suggestion, now))
-    .sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+    .sort(comparePlans);
 };
 
 /** Returns the fields of a new plan. The event's own title is left out, because records can be synced. */

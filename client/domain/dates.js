@@ -5,6 +5,9 @@ import moment from "moment";
 const DATE_FORMAT = "YYYY-MM-DD";
 const TIME_FORMAT = "HH:mm";
 
+export const DAYS_PER_WEEK = 7;
+export const DAYS_PER_YEAR = 365;
+
 /** The local hour at which one night ends and the next begins. */
 export const NIGHT_BOUNDARY_HOUR = 4;
 

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { getEarlierDate, getNightDate } from "./dates";
-import { dateSchema, drinkDaySchema } from "./schemas";
+import { dateSchema, drinkDaySchema, FUTURE_DATE_MESSAGE } from "./schemas";
 
 /** Before 04:00 this is yesterday, unless yesterday precedes the start date. */
 export const getProposedDrinkDate = ({ profile, now, today }) => {
@@ -19,7 +19,7 @@ export const createDrinkDayFormSchema = ({ profile, today, savedDate }) =>
       dateSchema,
       v.check(
         (date) => date === savedDate || date <= today,
-        "That day hasn't come yet. Choose today or an earlier day.",
+        FUTURE_DATE_MESSAGE,
       ),
       v.check(
         (date) =>

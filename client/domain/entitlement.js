@@ -8,17 +8,17 @@ const CACHE_LIFETIME_MS = 7 * 24 * HOUR_MS;
 /** How far the clock may precede `lastChecked`, which allows for a clock correction. */
 const CLOCK_TOLERANCE_MS = 24 * HOUR_MS;
 
-const InstantSchema = v.pipe(v.string(), v.isoTimestamp());
+const instantSchema = v.pipe(v.string(), v.isoTimestamp());
 
-const EntitlementSchema = v.object({
+const entitlementSchema = v.object({
   premium: v.boolean(),
   kind: v.picklist(["none", "subscription", "lifetime"]),
-  expiresAt: v.nullish(InstantSchema, null),
-  lastChecked: InstantSchema,
+  expiresAt: v.nullish(instantSchema, null),
+  lastChecked: instantSchema,
 });
 
 /** Returns `value` as an entitlement, or throws a ValiError. */
-export const parseEntitlement = (value) => v.parse(EntitlementSchema, value);
+export const parseEntitlement = (value) => v.parse(entitlementSchema, value);
 
 /** Returns whether `entitlement` grants Premium at the epoch milliseconds `now`. */
 export const isEntitlementActive = (entitlement, now) => {

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { dateSchema, journalEntrySchema } from "./schemas";
+import { dateSchema, FUTURE_DATE_MESSAGE, journalEntrySchema } from "./schemas";
 import { normalizeSearchText } from "./text";
 
 export const FREE_ENTRY_LIMIT = 30;
@@ -21,13 +21,7 @@ export const createEntryFormSchema = (maxDate) =>
     mood: journalEntrySchema.entries.mood,
     text: journalEntrySchema.entries.text,
     tags: journalEntrySchema.entries.tags,
-    date: v.pipe(
-      dateSchema,
-      v.maxValue(
-        maxDate,
-        "That day hasn't come yet. Choose today or an earlier day.",
-      ),
-    ),
+    date: v.pipe(dateSchema, v.maxValue(maxDate, FUTURE_DATE_MESSAGE)),
   });
 
 /** Returns the normalized words of `searchText`. An entry matches if it contains all of them. */

@@ -16,7 +16,7 @@ const WORD_PATTERN =
 
 const getMeanMood = (entries) => getMean(entries.map(({ mood }) => mood));
 
-const getShortfall = (count) => Math.max(MIN_GROUP_SIZE - count, 0);
+const getMissingCount = (count) => Math.max(MIN_GROUP_SIZE - count, 0);
 
 const isMoodDifferent = (first, second) =>
   roundToTenth(Math.abs(first - second)) >= MIN_MOOD_DIFFERENCE;
@@ -31,7 +31,7 @@ export const getMoodTrend = (entries) =>
 export const getMoodByTag = (entries) => {
   const groups = groupByTag(entries, "tags");
   const missingCount = getSum(
-    [0, 1].map((index) => getShortfall(groups[index]?.records.length ?? 0)),
+    [0, 1].map((index) => getMissingCount(groups[index]?.records.length ?? 0)),
   );
   if (missingCount > 0) {
     return { missingCount };
@@ -52,7 +52,7 @@ export const getMoodByTag = (entries) => {
 };
 
 const summarizeDays = (days) => ({
-  missingCount: getShortfall(days.length),
+  missingCount: getMissingCount(days.length),
   meanMood:
     days.length === 0
       ? null

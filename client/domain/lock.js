@@ -75,7 +75,7 @@ const finishAuthentication = (state, { outcome, clock }) => {
   };
 };
 
-const launch = (state, { isEnabled, appState }) =>
+const applyLaunch = (state, { isEnabled, appState }) =>
   state.hasLaunched
     ? state
     : {
@@ -91,7 +91,7 @@ const launch = (state, { isEnabled, appState }) =>
 export const reduceLock = (state, event) => {
   switch (event.type) {
     case "launched":
-      return launch(state, event);
+      return applyLaunch(state, event);
     case "settingChanged":
       return { ...state, isEnabled: event.isEnabled };
     case "appStateChanged":

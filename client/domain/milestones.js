@@ -1,10 +1,8 @@
 import fixedMilestones from "../content/milestones.json";
-import { addDays } from "./dates";
-
-const DAYS_PER_YEAR = 365;
+import { addDays, DAYS_PER_YEAR } from "./dates";
 
 /** Returns the fixed milestones, then one per further 365 days up to the first after `dayCount`. */
-export const listMilestones = (dayCount) => {
+const listMilestones = (dayCount) => {
   const yearlyMilestones = Array.from(
     { length: Math.floor(dayCount / DAYS_PER_YEAR) },
     (_, index) => {

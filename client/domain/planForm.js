@@ -2,7 +2,7 @@
 import * as v from "valibot";
 import { createLocalInstant, getLocalDate, getLocalTime } from "./dates";
 import { hasPlanPassed } from "./plans";
-import { dateSchema, planSchema } from "./schemas";
+import { dateSchema, planSchema, timeSchema } from "./schemas";
 
 const { title, type, drinkChoice, sayNoLines, menu, futureNote, ifThen } =
   planSchema.entries;
@@ -19,7 +19,7 @@ const createRowsSchema = (rowSchema, isRowBlank) =>
 export const planFormSchema = v.object({
   title,
   date: dateSchema,
-  time: v.pipe(v.string(), v.isoTime("Choose a time.")),
+  time: timeSchema,
   type,
   drinkChoice,
   sayNoLines: createRowsSchema(v.object({ text: sayNoLines.item }), (line) =>

@@ -35,7 +35,7 @@ export const isAfterDusk = (instant, nightDate) =>
   getNightDate(instant) === nightDate &&
   new Date(instant) >= createLocalInstant(nightDate, EVENING_START_TIME);
 
-const comparePlans = (first, second) =>
+export const comparePlans = (first, second) =>
   Date.parse(first.at) - Date.parse(second.at);
 
 /** Returns the next upcoming plan of the night that contains `now`, or else its latest, or null. */

@@ -30,7 +30,7 @@ export const HELPED_TYPES = [
 ];
 export const URGE_OUTCOMES = ["rode_out", "drank", "abandoned"];
 export const PLAN_TYPES = ["event", "night_in", "hosting"];
-export const PLAN_STATUSES = ["upcoming", "done", "skipped"];
+const PLAN_STATUSES = ["upcoming", "done", "skipped"];
 
 const createTextSchema = (maxLength) =>
   v.pipe(
@@ -70,6 +70,14 @@ export const dateSchema = v.pipe(
   v.check(isValidDate, "Choose a date."),
 );
 
+export const timeSchema = v.pipe(
+  v.string("Choose a time."),
+  v.isoTime("Choose a time."),
+);
+
+export const FUTURE_DATE_MESSAGE =
+  "That day hasn't come yet. Choose today or an earlier day.";
+
 /** Stored in UTC with milliseconds, so that text order is chronological order. */
 const instantSchema = v.pipe(
   v.string(),
@@ -89,6 +97,10 @@ export const tagsSchema = v.pipe(
   createListSchema(tagSchema, LIMITS.tagCount),
   v.transform(removeDuplicateTags),
 );
+
+/** Returns the message for `tags` that cannot be saved, or undefined. */
+export const getTagsError = (tags) =>
+  v.safeParse(tagsSchema, tags).issues?.[0].message;
 
 const planLineSchema = createRequiredTextSchema(
   LIMITS.planLineLength,

@@ -28,7 +28,7 @@ const DAY_PERIODS = [
   { period: "night", startHour: 22, planTime: "22:00" },
 ];
 
-const getShortfall = (urges) => Math.max(MIN_URGE_COUNT - urges.length, 0);
+const getMissingCount = (urges) => Math.max(MIN_URGE_COUNT - urges.length, 0);
 
 export const listFinishedUrges = (urges) =>
   urges.filter(({ outcome }) => outcome !== "abandoned");
@@ -73,7 +73,7 @@ const findCluster = (rows, urgeCount) =>
 
 /** Returns one row per period, with `counts` indexed by weekday from Sunday, and the `cluster` or null. */
 export const getUrgeTimes = (urges) => {
-  const missingCount = getShortfall(urges);
+  const missingCount = getMissingCount(urges);
   if (missingCount > 0) {
     return { missingCount };
   }
@@ -118,7 +118,7 @@ export const getIntensityTrend = (urges) =>
 /** Ranks the triggers. `urgeCount` counts the urges that name one. */
 export const getTriggerRanking = (urges) => {
   const taggedUrges = urges.filter(({ triggers }) => triggers.length > 0);
-  const missingCount = getShortfall(taggedUrges);
+  const missingCount = getMissingCount(taggedUrges);
   if (missingCount > 0) {
     return { missingCount };
   }
@@ -132,7 +132,7 @@ export const getTriggerRanking = (urges) => {
 /** Ranks what helped. Abandoned urges are left out of every figure. */
 export const getHelpRanking = (urges) => {
   const finishedUrges = listFinishedUrges(urges);
-  const missingCount = getShortfall(finishedUrges);
+  const missingCount = getMissingCount(finishedUrges);
   if (missingCount > 0) {
     return { missingCount };
   }

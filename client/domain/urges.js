@@ -1,7 +1,13 @@
 import * as v from "valibot";
 import { DEFAULT_TRIGGERS } from "../constants/urges";
 import { createLocalInstant, getLocalDate, getLocalTime } from "./dates";
-import { dateSchema, LIMITS, tagsSchema, urgeSchema } from "./schemas";
+import {
+  dateSchema,
+  LIMITS,
+  tagsSchema,
+  timeSchema,
+  urgeSchema,
+} from "./schemas";
 import { removeDuplicateTags } from "./text";
 
 const MAX_TRIGGER_SUGGESTION_COUNT = 10;
@@ -12,10 +18,6 @@ export const listTriggerSuggestions = (recentUrges) =>
     ...DEFAULT_TRIGGERS,
     ...recentUrges.flatMap((urge) => urge.triggers),
   ]).slice(0, MAX_TRIGGER_SUGGESTION_COUNT);
-
-/** Returns the message for `triggers` that cannot be saved, or undefined. */
-export const getTriggersError = (triggers) =>
-  v.safeParse(tagsSchema, triggers).issues?.[0].message;
 
 export const removeInvalidTriggers = (urge) => ({
   ...urge,
@@ -31,7 +33,7 @@ const isInFuture = ({ date, time }) =>
 export const urgeFormSchema = v.pipe(
   v.object({
     date: dateSchema,
-    time: v.pipe(v.string("Choose a time."), v.isoTime("Choose a time.")),
+    time: timeSchema,
     ...v.pick(urgeSchema, ["outcome", "intensity", "triggers", "helped"])
       .entries,
   }),

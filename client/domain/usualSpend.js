@@ -1,9 +1,9 @@
 import { code as findCurrency } from "currency-codes";
 import * as v from "valibot";
 import alcoholUnits from "../content/alcoholUnits.json";
+import { DAYS_PER_WEEK } from "./dates";
 import { parseDecimal, removeCurrencySign } from "./decimalInput";
 
-const DAYS_PER_WEEK = 7;
 const MAX_PRICE = 100_000_000;
 const MAX_DRINKS_PER_WEEK = 500;
 const MAX_UNITS_PER_DRINK = 50;
@@ -11,11 +11,11 @@ const MAX_UNITS_PER_DRINK = 50;
 /** 15 UK units. At or above this daily intake, stopping suddenly can be dangerous. */
 const WITHDRAWAL_RISK_GRAMS_PER_DAY = 120;
 
-export const getRegionalUnit = (regionCode) =>
+const getRegionalUnit = (regionCode) =>
   alcoholUnits.find(({ regionCodes }) => regionCodes.includes(regionCode)) ??
   alcoholUnits.at(-1);
 
-export const getCurrencyDecimalCount = (currency) =>
+const getCurrencyDecimalCount = (currency) =>
   findCurrency(currency)?.digits ?? 2;
 
 // Rounding absorbs the error of dividing a weekly intake by 7.

@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getLocalDate,
   getWeekStartDate,
   listDates,
@@ -9,7 +10,6 @@ import { getSum, groupItems, roundToTenth } from "./statistics";
 import { countTags } from "./tagGroups";
 import { listFinishedUrges } from "./urgePatterns";
 
-export const DAYS_PER_WEEK = 7;
 const TOP_TRIGGER_COUNT = 3;
 
 /** Counts as `freeDayCount` does: completed days since the start, without a drinking day. */

@@ -1,9 +1,8 @@
-import { addDays } from "../domain/dates";
+import { addDays, DAYS_PER_WEEK } from "../domain/dates";
 import { getProgress } from "../domain/progress";
 import {
   buildWeeklyReviews,
   canCompareWithPreviousWeek,
-  DAYS_PER_WEEK,
   getWeeklyChanges,
   listWeekStarts,
 } from "../domain/weeklyReview";

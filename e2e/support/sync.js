@@ -33,7 +33,7 @@ export const openSyncScreen = async (page) => {
 export const readSyncCode = async (page) =>
   (await page.getByLabel(/^Sync code: /).innerText()).replace(/\s+/g, "-");
 
-export const waitUntilSynced = (page, options) =>
+const waitUntilSynced = (page, options) =>
   page.getByRole("heading", { name: "Up to date" }).waitFor(options);
 
 /** Turns sync on from Today, waits for the upload, and returns the code. */

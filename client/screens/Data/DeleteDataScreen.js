@@ -10,7 +10,7 @@ import { useSaveForm } from "../../hooks/useSaveForm";
 import { deleteAllData } from "../../stores/dataDeletion";
 import { showErrorToast } from "../../utils/toast";
 
-const CONFIRMATION_SCHEMA = v.object({
+const confirmationSchema = v.object({
   confirmation: v.pipe(
     v.string(),
     v.trim(),
@@ -24,7 +24,7 @@ const DeleteDataScreen = ({ navigation }) => {
     handleSave: handleDelete,
     isSaving: isDeleting,
   } = useSaveForm({
-    schema: CONFIRMATION_SCHEMA,
+    schema: confirmationSchema,
     defaultValues: { confirmation: "" },
     onSave: () =>
       deleteAllData().catch(() =>

@@ -8,7 +8,7 @@ import {
   Stack,
 } from "../../../components";
 import { spacing } from "../../../constants/theme";
-import { getTriggersError } from "../../../domain/urges";
+import { getTagsError } from "../../../domain/schemas";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useQuery } from "../../../hooks/useQuery";
 import { openDrinkDaySheet } from "../../../stores/drinkDaySheetStore";
@@ -24,7 +24,7 @@ const DoneStep = ({ urge, hasReasons, onAnswer, onRestart }) => {
   const { data: earlierCount } = useQuery(loadRodeOutCount, urge.id);
 
   const [saveOutcome] = useAsyncAction(async (outcome, onSaved) => {
-    const triggersError = getTriggersError(urge.triggers);
+    const triggersError = getTagsError(urge.triggers);
     if (triggersError) {
       showErrorToast(`Check what set it off. ${triggersError}`);
       return;

@@ -7,12 +7,12 @@ import {
   spacing,
   typography,
 } from "../../../constants/theme";
+import { DAYS_PER_YEAR } from "../../../domain/dates";
 import { formatDate } from "../../../utils/format";
 import { formatMean } from "../insightText";
 
 const CHART_HEIGHT = 170;
 const LABEL_GAP = 24;
-const DAYS_PER_YEAR = 365;
 
 /** The gutter, outline and padding on both sides of a card. */
 const CARD_INSET = 2 * (2 * spacing.lg + sizes.outline);

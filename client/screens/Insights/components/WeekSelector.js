@@ -8,8 +8,7 @@ import {
   PressableBox,
 } from "../../../components";
 import { sizes, spacing } from "../../../constants/theme";
-import { addDays } from "../../../domain/dates";
-import { DAYS_PER_WEEK } from "../../../domain/weeklyReview";
+import { addDays, DAYS_PER_WEEK } from "../../../domain/dates";
 import { formatDayAndMonth } from "../../../utils/format";
 
 /** Steps through the weeks from `minDate` to `today`. `onChange` receives any date in the chosen week. */

@@ -2,10 +2,10 @@ import { useState } from "react";
 import { Card, QueryFallback } from "../../../components";
 import {
   addDays,
+  DAYS_PER_WEEK,
   getEarlierDate,
   getWeekStartDate,
 } from "../../../domain/dates";
-import { DAYS_PER_WEEK } from "../../../domain/weeklyReview";
 import { useToday } from "../../../hooks/useToday";
 import { useRecordStore } from "../../../stores/recordStore";
 import { loadWeeklyComparison } from "../../../stores/weeklyReviews";

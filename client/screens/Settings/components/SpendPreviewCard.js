@@ -1,10 +1,9 @@
 import { useWatch } from "react-hook-form";
 import * as v from "valibot";
 import { AppText, Card, Stack, Stat } from "../../../components";
+import { DAYS_PER_YEAR } from "../../../domain/dates";
 import { getDailySpend } from "../../../domain/progress";
 import { formatMoney } from "../../../utils/format";
-
-const DAYS_PER_YEAR = 365;
 
 const SpendPreviewCard = ({ control, schema }) => {
   const { success, output } = v.safeParse(schema, useWatch({ control }));

@@ -14,7 +14,7 @@ import { startNewSync } from "../../../stores/syncStore";
 import ReplaceCodeDialog from "./ReplaceCodeDialog";
 import SyncPausedView from "./SyncPausedView";
 
-const SyncPromises = () => (
+const SyncGuaranteeSection = () => (
   <ListSection>
     <ListRow
       icon="lock-closed-outline"
@@ -87,7 +87,7 @@ const SyncOffView = ({ onCreateCode }) => {
           message="Morrow keeps trying until it's gone."
         />
       )}
-      <SyncPromises />
+      <SyncGuaranteeSection />
       <Button
         label="Start syncing"
         isLoading={isStarting}

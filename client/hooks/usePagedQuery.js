@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { useChangeCount } from "./useQuery";
+import { useChangeCount } from "./useChangeCount";
 
 const PAGE_SIZE = 30;
 

@@ -1,13 +1,13 @@
 import { useMemo } from "react";
 import { getProgress } from "../domain/progress";
-import { useRecordStore } from "../stores/recordStore";
+import { useDrinkDays } from "./useDrinkDays";
 import { useProfile } from "./useProfile";
 import { useToday } from "./useToday";
 
 /** Requires a profile. Call it once per screen and pass the result down. */
 export const useProgress = () => {
   const profile = useProfile();
-  const drinkDays = useRecordStore((state) => state.drinkDays);
+  const drinkDays = useDrinkDays();
   const today = useToday();
   return useMemo(
     () => getProgress({ profile, drinkDays, today }),

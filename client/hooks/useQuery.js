@@ -1,11 +1,5 @@
 import { useEffect, useState } from "react";
-import { useRecordStore } from "../stores/recordStore";
-
-/** Returns a number that increases whenever a record of one of `types` changes. */
-export const useChangeCount = (types) =>
-  useRecordStore(({ changeCounts }) =>
-    types.reduce((total, type) => total + changeCounts[type], 0),
-  );
+import { useChangeCount } from "./useChangeCount";
 
 /**
  * Calls `load(parameters)`, and again when `parameters` or a record of `types` changes.

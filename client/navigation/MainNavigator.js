@@ -21,7 +21,7 @@ import { useRecordStore } from "../stores/recordStore";
 import MainTabs from "./MainTabs";
 import { mainNavigation } from "./navigationActions";
 import StackContainer from "./StackContainer";
-import { useIsRouteOpen } from "./useIsRouteOpen";
+import { useIsCravingFlowOpen } from "./useIsRouteOpen";
 
 const ROUTES_BY_STAGE = {
   error: [
@@ -64,7 +64,7 @@ const getStage = (isReady, hasProfile) => {
 const MainNavigator = () => {
   const isReady = useAppStore((state) => state.status === "ready");
   const hasProfile = useRecordStore((state) => state.profile !== null);
-  const isCravingFlowOpen = useIsRouteOpen(["Craving", "Support"]);
+  const isCravingFlowOpen = useIsCravingFlowOpen();
   const nextStage = getStage(isReady, hasProfile);
   const [stage, setStage] = useState(nextStage);
 

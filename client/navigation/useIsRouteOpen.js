@@ -11,3 +11,6 @@ export const useIsRouteOpen = (routeNames) =>
     const routes = ref.isReady() ? (ref.getRootState()?.routes ?? []) : [];
     return routes.some(({ name }) => routeNames.includes(name));
   });
+
+export const useIsCravingFlowOpen = () =>
+  useIsRouteOpen(["Craving", "Support"]);

@@ -8,10 +8,10 @@ import {
   ListRow,
   ScreenFrame,
 } from "../../components";
+import { useDrinkDays } from "../../hooks/useDrinkDays";
 import { useProfile } from "../../hooks/useProfile";
 import { useToday } from "../../hooks/useToday";
 import { openDrinkDaySheet } from "../../stores/drinkDaySheetStore";
-import { useRecordStore } from "../../stores/recordStore";
 import { formatRelativeDate } from "../../utils/format";
 
 const describeDrinkDay = ({ date, resetStreak, note }, profile) => {
@@ -22,7 +22,7 @@ const describeDrinkDay = ({ date, resetStreak, note }, profile) => {
 };
 
 const DrinkDayListScreen = ({ navigation }) => {
-  const drinkDays = useRecordStore((state) => state.drinkDays);
+  const drinkDays = useDrinkDays();
   const profile = useProfile();
   const today = useToday();
 

@@ -1,11 +1,11 @@
 import { ScrollContent } from "../../components";
-import { useEntitlementStore } from "../../stores/entitlementStore";
+import { useIsPremium } from "../../hooks/useIsPremium";
 import InsightsPreview from "./components/InsightsPreview";
 import RangeInsights from "./components/RangeInsights";
 import WeeklyReviewCard from "./components/WeeklyReviewCard";
 
 const InsightsView = () => {
-  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const isPremium = useIsPremium();
   return (
     <ScrollContent>
       {isPremium ? (

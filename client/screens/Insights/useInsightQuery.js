@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { useChangeCount, useQuery } from "../../hooks/useQuery";
+import { useChangeCount } from "../../hooks/useChangeCount";
+import { useQuery } from "../../hooks/useQuery";
 
 const SOURCE_TYPES = ["Profile", "DrinkDay", "Urge", "JournalEntry"];
 

@@ -1,15 +1,15 @@
 import { Platform } from "react-native";
 import { AppText, Button, Screen, Stack } from "../../components";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
+import { useIsPremium } from "../../hooks/useIsPremium";
 import { changeAppIcon, DEFAULT_APP_ICON } from "../../stores/appIcon";
-import { useEntitlementStore } from "../../stores/entitlementStore";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { APP_ICON_OPTIONS } from "./appIconOptions";
 import AppIconCard from "./components/AppIconCard";
 
 const AppIconScreen = ({ navigation }) => {
   const appIcon = useSettingsStore((state) => state.appIcon);
-  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const isPremium = useIsPremium();
   const [handleChange] = useAsyncAction(
     changeAppIcon,
     "The icon didn't change. Reopen Morrow and try again.",

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SunriseScreen } from "../../components";
 import { spacing } from "../../constants/theme";
-import { useEntitlementStore } from "../../stores/entitlementStore";
+import { useIsPremium } from "../../hooks/useIsPremium";
 import ActivePlanSection from "./components/ActivePlanSection";
 import BenefitList from "./components/BenefitList";
 import LegalSection from "./components/LegalSection";
@@ -9,7 +9,7 @@ import PaywallHero from "./components/PaywallHero";
 import ProductSection from "./components/ProductSection";
 
 const PaywallScreen = ({ navigation }) => {
-  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const isPremium = useIsPremium();
   const handleClose = () => navigation.goBack();
 
   return (

@@ -1,13 +1,11 @@
-import { useEffect, useEffectEvent } from "react";
 import { useQuery } from "../../hooks/useQuery";
+import { useResumeEffect } from "../../hooks/useResumeEffect";
 import { useToday } from "../../hooks/useToday";
 import { loadCalendarSuggestions } from "../../stores/calendarSuggestions";
-import { subscribeToResume } from "../../utils/appState";
 
 /** Events and the permission both change outside the app, so the query also runs on resume. */
 export const useCalendarSuggestions = () => {
   const query = useQuery(loadCalendarSuggestions, useToday(), ["Plan"]);
-  const handleResume = useEffectEvent(() => query.reload());
-  useEffect(() => subscribeToResume(() => handleResume()), []);
+  useResumeEffect(query.reload);
   return query;
 };

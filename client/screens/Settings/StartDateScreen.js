@@ -12,17 +12,17 @@ import {
   createStartDateFormSchema,
   EARLIEST_START_DATE,
 } from "../../domain/startDate";
+import { useDrinkDays } from "../../hooks/useDrinkDays";
 import { useProfile } from "../../hooks/useProfile";
 import { useSaveForm } from "../../hooks/useSaveForm";
 import { useToday } from "../../hooks/useToday";
 import { updateProfile } from "../../stores/profile";
-import { useRecordStore } from "../../stores/recordStore";
 import { formatNumber } from "../../utils/format";
 import DiscreetDateCover from "./components/DiscreetDateCover";
 
 const StartDateScreen = ({ navigation }) => {
   const profile = useProfile();
-  const drinkDays = useRecordStore((state) => state.drinkDays);
+  const drinkDays = useDrinkDays();
   const today = useToday();
   const editor = useSaveForm({
     schema: createStartDateFormSchema(today),

@@ -6,8 +6,9 @@ import {
   SectionLabel,
 } from "../../components";
 import surfaceGuides from "../../content/surfaceGuides.json";
+import { useDrinkDays } from "../../hooks/useDrinkDays";
+import { useProfile } from "../../hooks/useProfile";
 import { useToday } from "../../hooks/useToday";
-import { useRecordStore } from "../../stores/recordStore";
 import { useSettingsStore } from "../../stores/settingsStore";
 import { useWidgetStore } from "../../stores/widgetStore";
 import { getCountText } from "../../widgets/countText";
@@ -18,8 +19,8 @@ import WidgetGuideCard from "./components/WidgetGuideCard";
 
 /** Returns the text that the real widgets show now. */
 const useCountText = () => {
-  const profile = useRecordStore((state) => state.profile);
-  const drinkDays = useRecordStore((state) => state.drinkDays);
+  const profile = useProfile();
+  const drinkDays = useDrinkDays();
   const settings = useSettingsStore();
   const today = useToday();
   return getCountText(

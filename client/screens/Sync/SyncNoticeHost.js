@@ -3,7 +3,10 @@ import { Button, Dialog } from "../../components";
 import { useAsyncAction } from "../../hooks/useAsyncAction";
 import { useIsSyncOn } from "../../hooks/useIsSyncOn";
 import { mainNavigation } from "../../navigation/navigationActions";
-import { useIsRouteOpen } from "../../navigation/useIsRouteOpen";
+import {
+  useIsCravingFlowOpen,
+  useIsRouteOpen,
+} from "../../navigation/useIsRouteOpen";
 import { useSyncStatusStore } from "../../stores/syncStatusStore";
 import { dismissRevocationNotice } from "../../stores/syncStore";
 import { STATUS_TEXT } from "./statusText";
@@ -58,7 +61,7 @@ const SyncNoticeHost = () => {
   const hasConflict = useSyncStatusStore(
     (state) => state.startDateConflict !== null,
   );
-  const isInCravingFlow = useIsRouteOpen(["Craving", "Support"]);
+  const isInCravingFlow = useIsCravingFlowOpen();
   const isInSyncScreens = useIsRouteOpen(["Sync", "SyncJoin"]);
   const [isConflictDismissed, setIsConflictDismissed] = useState(false);
 

@@ -1,10 +1,10 @@
 import { useController, useWatch } from "react-hook-form";
 import { Field, OptionCard, Stack } from "../../../components";
 import { getProgress } from "../../../domain/progress";
+import { useDrinkDays } from "../../../hooks/useDrinkDays";
 import { useIsDiscreet } from "../../../hooks/useIsDiscreet";
 import { useProfile } from "../../../hooks/useProfile";
 import { useToday } from "../../../hooks/useToday";
-import { useRecordStore } from "../../../stores/recordStore";
 import { formatNumber } from "../../../utils/format";
 
 const CHOICES = [
@@ -25,7 +25,7 @@ const CHOICES = [
 /** The two choices, each with the day count that saving it would give. */
 const ResetChoiceField = ({ control, drinkDayId }) => {
   const profile = useProfile();
-  const drinkDays = useRecordStore((state) => state.drinkDays);
+  const drinkDays = useDrinkDays();
   const today = useToday();
   const isDiscreet = useIsDiscreet();
   const date = useWatch({ control, name: "date" });

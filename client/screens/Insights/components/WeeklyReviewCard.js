@@ -6,8 +6,8 @@ import {
   getEarlierDate,
   getWeekStartDate,
 } from "../../../domain/dates";
+import { useProfile } from "../../../hooks/useProfile";
 import { useToday } from "../../../hooks/useToday";
-import { useRecordStore } from "../../../stores/recordStore";
 import { loadWeeklyComparison } from "../../../stores/weeklyReviews";
 import { getLocale } from "../../../utils/locale";
 import { useInsightQuery } from "../useInsightQuery";
@@ -20,7 +20,7 @@ const clampDate = (date, minDate, maxDate) =>
 /** Opens on the latest completed week, or on the current one if it is the first. */
 const WeeklyReviewCard = () => {
   const today = useToday();
-  const runStartDate = useRecordStore((state) => state.profile.runStartDate);
+  const { runStartDate } = useProfile();
   const [selectedDate, setSelectedDate] = useState(null);
   const { firstWeekday } = getLocale();
   const minDate = getEarlierDate(runStartDate, today);

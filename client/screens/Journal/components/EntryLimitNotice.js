@@ -5,12 +5,12 @@ import {
   FREE_ENTRY_LIMIT,
   getRemainingEntryCount,
 } from "../../../domain/journal";
-import { useEntitlementStore } from "../../../stores/entitlementStore";
+import { useIsPremium } from "../../../hooks/useIsPremium";
 import { formatCount } from "../../../utils/format";
 
 const EntryLimitNotice = ({ entryCount }) => {
   const navigation = useNavigation();
-  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const isPremium = useIsPremium();
   const remainingCount = getRemainingEntryCount({ entryCount, isPremium });
 
   if (remainingCount === null) {

@@ -2,16 +2,16 @@ import { StyleSheet } from "react-native";
 import { AppText, Button, Card, Sheet, Stack } from "../../../components";
 import { filterDrinkDaysByDate } from "../../../domain/dayStatuses";
 import { useDeleteWithUndo } from "../../../hooks/useDeleteWithUndo";
+import { useDrinkDays } from "../../../hooks/useDrinkDays";
 import { useProfile } from "../../../hooks/useProfile";
 import { useToday } from "../../../hooks/useToday";
-import { useRecordStore } from "../../../stores/recordStore";
 import { formatRelativeDate } from "../../../utils/format";
 
 /** Lists the DrinkDay records of `date`. Two devices can each have logged one. */
 const DrinkDateSheet = ({ date, onEdit, onClose }) => {
   const today = useToday();
   const profile = useProfile();
-  const drinkDays = useRecordStore((state) => state.drinkDays);
+  const drinkDays = useDrinkDays();
 
   const deleteWithUndo = useDeleteWithUndo("DrinkDay", onClose);
 

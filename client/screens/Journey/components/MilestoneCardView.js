@@ -11,11 +11,11 @@ import {
 import { listBadges } from "../../../domain/milestones";
 import { getProgress } from "../../../domain/progress";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useDrinkDays } from "../../../hooks/useDrinkDays";
+import { useIsPremium } from "../../../hooks/useIsPremium";
 import { useProfile } from "../../../hooks/useProfile";
 import { useProgress } from "../../../hooks/useProgress";
-import { useEntitlementStore } from "../../../stores/entitlementStore";
 import { shareMilestoneCard } from "../../../stores/milestoneCards";
-import { useRecordStore } from "../../../stores/recordStore";
 import { formatMoney } from "../../../utils/format";
 import MilestoneCard from "./MilestoneCard";
 
@@ -23,8 +23,8 @@ const MilestoneCardView = ({ dayCount, isMoneyShown, onChangeMoneyShown }) => {
   const navigation = useNavigation();
   const progress = useProgress();
   const profile = useProfile();
-  const drinkDays = useRecordStore((state) => state.drinkDays);
-  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const drinkDays = useDrinkDays();
+  const isPremium = useIsPremium();
   const cardRef = useRef(null);
   const [handleShare, isSharing] = useAsyncAction(
     () => shareMilestoneCard(cardRef),

@@ -1,10 +1,9 @@
-import { useEffect, useEffectEvent } from "react";
 import { SwitchRow } from "../../../components";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
 import { useQuery } from "../../../hooks/useQuery";
+import { useResumeEffect } from "../../../hooks/useResumeEffect";
 import { loadBiometrics, setLockEnabled } from "../../../stores/lockStore";
 import { useSettingsStore } from "../../../stores/settingsStore";
-import { subscribeToResume } from "../../../utils/appState";
 import { showErrorToast } from "../../../utils/toast";
 import { FAILURE_MESSAGES } from "../lockMessages";
 
@@ -38,8 +37,7 @@ const LockRow = () => {
   const { kind = "generic", status = "unknown" } = query.data ?? {};
   const kindName = KIND_NAMES[kind];
 
-  const handleResume = useEffectEvent(() => query.reload());
-  useEffect(() => subscribeToResume(() => handleResume()), []);
+  useResumeEffect(query.reload);
 
   const [handleChange] = useAsyncAction(async (isEnabled) => {
     const message = FAILURE_MESSAGES[await setLockEnabled(isEnabled)];

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { Button, HorizonIllustration, Sheet } from "../../../components";
 import { FREE_ENTRY_LIMIT } from "../../../domain/journal";
+import { useIsPremium } from "../../../hooks/useIsPremium";
 import { mainNavigation } from "../../../navigation/navigationActions";
-import { useEntitlementStore } from "../../../stores/entitlementStore";
 import { closeUpgradeSheet } from "../../../stores/upgradeSheetStore";
 import BenefitList from "./BenefitList";
 import LegalSection from "./LegalSection";
@@ -22,7 +22,7 @@ const closeOnCravingRoute = () => {
 };
 
 const UpgradeSheet = () => {
-  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const isPremium = useIsPremium();
 
   useEffect(() => {
     closeOnCravingRoute();

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Button, NoticeCard } from "../../../components";
-import { useEntitlementStore } from "../../../stores/entitlementStore";
+import { useIsPremium } from "../../../hooks/useIsPremium";
 import { useCalendarSuggestions } from "../useCalendarSuggestions";
 import CalendarPermissionCard from "./CalendarPermissionCard";
 import CalendarRow from "./CalendarRow";
@@ -58,7 +58,7 @@ const CalendarSuggestions = () => {
 /** The calendar is read only while Premium is active. */
 const CalendarSection = () => {
   const navigation = useNavigation();
-  const isPremium = useEntitlementStore((state) => state.isPremium);
+  const isPremium = useIsPremium();
   return isPremium ? (
     <CalendarSuggestions />
   ) : (

@@ -1,0 +1,3 @@
+import { useRecordStore } from "../stores/recordStore";
+
+export const useDrinkDays = () => useRecordStore((state) => state.drinkDays);

@@ -1,0 +1,4 @@
+import { useEntitlementStore } from "../stores/entitlementStore";
+
+export const useIsPremium = () =>
+  useEntitlementStore((state) => state.isPremium);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { sizes, spacing } from "../constants/theme";
+import { spacing } from "../constants/theme";
 import AppText from "./AppText";
-import Icon from "./Icon";
+import ChevronIcon from "./ChevronIcon";
 import IconTile from "./IconTile";
 import PressableBox from "./PressableBox";
 import Stack from "./Stack";
@@ -39,10 +39,7 @@ const ListRow = ({
         </View>
         {description && <AppText variant="small">{description}</AppText>}
       </Stack>
-      {trailing ??
-        (onPress && (
-          <Icon name="chevron-forward" color="muted" size={sizes.iconSmall} />
-        ))}
+      {trailing ?? (onPress && <ChevronIcon />)}
     </>
   );
 

@@ -39,6 +39,10 @@ export const formatDate = (
 const getYearOption = (date, today) =>
   date.slice(0, 4) === today.slice(0, 4) ? undefined : "numeric";
 
+/** Returns "March", with the year if it is not the year of `today`. */
+export const formatMonth = (date, today) =>
+  formatDate(date, { month: "long", year: getYearOption(date, today) });
+
 /** Returns "27 March", with the year if it is not the year of `today`. */
 export const formatDayAndMonth = (date, today) =>
   formatDate(date, {

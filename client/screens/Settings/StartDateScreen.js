@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 import {
   AppText,
   Card,
+  CountStat,
   EditorScreen,
   FormDateField,
   Stack,
@@ -61,11 +62,10 @@ const StartDateScreen = ({ navigation }) => {
             </AppText>
             <Stack isRow isWrapping>
               <Stat value={`Day ${formatNumber(dayCount)}`} label="today" />
-              <Stat
-                value={formatNumber(freeDayCount)}
-                label={
-                  freeDayCount === 1 ? "free day in all" : "free days in all"
-                }
+              <CountStat
+                count={freeDayCount}
+                singular="free day in all"
+                plural="free days in all"
               />
             </Stack>
           </Card>

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { Card, Stat } from "../../../components";
-import { formatNumber } from "../../../utils/format";
+import { Card, CountStat } from "../../../components";
 
 /** The singular and plural label of each record type. */
 const TYPE_LABELS = {
@@ -15,9 +14,10 @@ const RecordCountCard = ({ countsByType }) => (
   <Card style={styles.card}>
     {Object.entries(TYPE_LABELS).map(([type, [singular, plural]]) => (
       <View key={type} style={styles.cell}>
-        <Stat
-          value={formatNumber(countsByType[type])}
-          label={countsByType[type] === 1 ? singular : plural}
+        <CountStat
+          count={countsByType[type]}
+          singular={singular}
+          plural={plural}
         />
       </View>
     ))}

@@ -1,5 +1,4 @@
-import { AppText, Divider, Stack, Stat } from "../../../components";
-import { formatNumber } from "../../../utils/format";
+import { AppText, CountStat, Divider, Stack, Stat } from "../../../components";
 import { describeMomentum, describeWeek, formatMean } from "../insightText";
 
 const NO_VALUE = "–";
@@ -24,10 +23,7 @@ const WeekSummary = ({ review, changes, isCurrentWeek }) => {
         {describeWeek({ review, changes, isCurrentWeek })}
       </AppText>
       <Stack isRow isWrapping>
-        <Stat
-          value={formatNumber(freeDays)}
-          label={freeDays === 1 ? "free day" : "free days"}
-        />
+        <CountStat count={freeDays} singular="free day" plural="free days" />
         <Stat
           value={hasUrges ? `${rodeOut} of ${finishedUrgeCount}` : NO_VALUE}
           label="ridden out"

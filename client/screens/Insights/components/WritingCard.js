@@ -1,12 +1,8 @@
-import { AppText, Divider, Stack, Stat } from "../../../components";
-import { formatCount, formatNumber } from "../../../utils/format";
+import { AppText, CountStat, Divider, Stack } from "../../../components";
+import { formatCount } from "../../../utils/format";
 import BarList from "./BarList";
 import InsightCard from "./InsightCard";
 import PendingInsightCard from "./PendingInsightCard";
-
-const CountStat = ({ count, singular, plural }) => (
-  <Stat value={formatNumber(count)} label={count === 1 ? singular : plural} />
-);
 
 const WritingCard = ({ entryCount, wordCount, writingDayCount, topTags }) =>
   entryCount === 0 ? (

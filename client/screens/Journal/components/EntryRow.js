@@ -5,17 +5,11 @@ import { AppText, Card, SectionLabel, Stack } from "../../../components";
 import { MOODS } from "../../../constants/moods";
 import { colors, radii, spacing } from "../../../constants/theme";
 import { getExcerpt } from "../../../domain/journal";
-import { formatDate, formatRelativeDate } from "../../../utils/format";
+import { formatMonth, formatRelativeDate } from "../../../utils/format";
 import MoodFace from "./MoodFace";
 
 const EXCERPT_LINE_COUNT = 3;
 const VISIBLE_TAG_COUNT = 4;
-
-const formatMonth = (date, today) =>
-  formatDate(date, {
-    month: "long",
-    year: date.slice(0, 4) === today.slice(0, 4) ? undefined : "numeric",
-  });
 
 const listTagLabels = (tags) =>
   tags.length > VISIBLE_TAG_COUNT

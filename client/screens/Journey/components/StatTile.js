@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import { AppText, Card, Icon, Stack } from "../../../components";
-import { sizes, spacing } from "../../../constants/theme";
+import { AppText, Card, ChevronIcon, Stack } from "../../../components";
+import { spacing } from "../../../constants/theme";
 
 /** A pressable figure that shares a wrapping row with another, and takes a row of its own if it is long. */
 const StatTile = ({ value, label, note, tone, onPress }) => (
@@ -17,7 +17,7 @@ const StatTile = ({ value, label, note, tone, onPress }) => (
       <AppText variant="small" style={styles.label}>
         {label}
       </AppText>
-      <Icon name="chevron-forward" color="muted" size={sizes.iconSmall} />
+      <ChevronIcon />
     </Stack>
     {note && <AppText variant="small">{note}</AppText>}
   </Card>

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
-import { AppText, Icon, PressableBox } from "../../../components";
-import { sizes, spacing } from "../../../constants/theme";
+import { AppText, ChevronIcon, PressableBox } from "../../../components";
+import { spacing } from "../../../constants/theme";
 
 const TimelineLink = ({ label, color = "muted", onPress }) => (
   <PressableBox label={label} onPress={onPress} style={styles.link}>
@@ -11,7 +11,7 @@ const TimelineLink = ({ label, color = "muted", onPress }) => (
     >
       {label}
     </AppText>
-    <Icon name="chevron-forward" color={color} size={sizes.iconSmall} />
+    <ChevronIcon color={color} />
   </PressableBox>
 );
 

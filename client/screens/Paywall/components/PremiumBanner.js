@@ -1,6 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { AppText, Card, Icon, IconTile, Stack } from "../../../components";
+import {
+  AppText,
+  Card,
+  ChevronIcon,
+  IconTile,
+  Stack,
+} from "../../../components";
 import {
   colors,
   getTint,
@@ -53,9 +59,7 @@ const PremiumBanner = () => {
           </View>
         )}
       </Stack>
-      {!actionLabel && (
-        <Icon name="chevron-forward" color="muted" size={sizes.iconSmall} />
-      )}
+      {!actionLabel && <ChevronIcon />}
     </Card>
   );
 };

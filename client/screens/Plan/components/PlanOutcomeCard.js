@@ -4,11 +4,11 @@ import {
   AppText,
   Button,
   Card,
-  Icon,
+  ChevronIcon,
   PressableBox,
   Stack,
 } from "../../../components";
-import { sizes, spacing } from "../../../constants/theme";
+import { spacing } from "../../../constants/theme";
 import { usePlanActions } from "../usePlanActions";
 import { usePlanTimeLabel } from "../usePlanTimeLabel";
 
@@ -44,7 +44,7 @@ const PlanOutcomeCard = ({ plan, isPlanLinked = false }) => {
                 {plan.title} · {timeLabel}
               </AppText>
             </Stack>
-            <Icon name="chevron-forward" color="muted" size={sizes.iconSmall} />
+            <ChevronIcon />
           </Stack>
         </PressableBox>
       ) : (

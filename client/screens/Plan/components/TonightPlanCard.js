@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { AppText, Card, Icon, Stack } from "../../../components";
-import { sizes, spacing } from "../../../constants/theme";
+import { AppText, Card, ChevronIcon, Stack } from "../../../components";
+import { spacing } from "../../../constants/theme";
 import { useTonightPlan } from "../../../hooks/useTonightPlan";
 import { formatCount } from "../../../utils/format";
 import { usePlanTimeLabel } from "../usePlanTimeLabel";
@@ -28,7 +28,7 @@ const PlanSummaryCard = ({ plan }) => {
         <AppText variant="label" color="primary" style={styles.timeLabel}>
           {timeLabel}
         </AppText>
-        <Icon name="chevron-forward" color="muted" size={sizes.iconSmall} />
+        <ChevronIcon />
       </Stack>
       <AppText variant="heading">{plan.title}</AppText>
       {description !== "" && <AppText color="muted">{description}</AppText>}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { AppText, Card, Icon, Stack } from "../../../components";
-import { sizes, spacing } from "../../../constants/theme";
+import { AppText, Card, ChevronIcon, Stack } from "../../../components";
+import { spacing } from "../../../constants/theme";
 import { useRecordStore } from "../../../stores/recordStore";
 
 const getContent = (reasons) => {
@@ -32,7 +32,7 @@ const ReasonsCard = () => {
     >
       <Stack isRow style={styles.header}>
         <AppText variant="label">Your reasons</AppText>
-        <Icon name="chevron-forward" color="muted" size={sizes.iconSmall} />
+        <ChevronIcon />
       </Stack>
       <AppText variant="heading" numberOfLines={3}>
         {title}

@@ -3,25 +3,12 @@ import {
   createLocalInstant,
   getLocalDate,
 } from "../client/domain/dates";
-import { defineMode, setMode } from "./fakeModes";
+import { definePermissionMode } from "./permissionMode";
 
-/** In the two "will-" modes the user has not been asked yet. */
-const getCalendarMode = defineMode("calendar", [
-  "will-grant",
-  "will-deny",
-  "granted",
-  "denied",
-  "empty",
-  "failing",
-]);
-
-const PERMISSIONS_BY_MODE = {
-  "will-grant": "undetermined",
-  "will-deny": "undetermined",
-  denied: "denied",
-};
-
-const ANSWERS_BY_MODE = { "will-grant": "granted", "will-deny": "denied" };
+const { getMode: getCalendarMode, permissionMethods } = definePermissionMode(
+  "calendar",
+  ["empty", "failing"],
+);
 
 /** `dayOffset` counts from today. */
 const SAMPLE_EVENTS = [
@@ -44,9 +31,6 @@ const SAMPLE_EVENTS = [
   },
 ];
 
-const getPermission = async () =>
-  PERMISSIONS_BY_MODE[getCalendarMode()] ?? "granted";
-
 const listEvents = async (startInstant, endInstant) => {
   const mode = getCalendarMode();
   if (mode === "empty") {
@@ -66,13 +50,6 @@ const listEvents = async (startInstant, endInstant) => {
 };
 
 export const createCalendarFake = () => ({
-  getPermission,
-  requestPermission: () => {
-    const mode = getCalendarMode();
-    setMode("calendar", ANSWERS_BY_MODE[mode] ?? mode);
-    return getPermission();
-  },
+  ...permissionMethods,
   listEvents,
-  // Stands in for a user who allows access there. The app notices on resume.
-  openSettings: async () => setMode("calendar", "granted"),
 });

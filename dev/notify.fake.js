@@ -1,25 +1,7 @@
-import { defineMode, setMode } from "./fakeModes";
+import { definePermissionMode } from "./permissionMode";
 
-/** In the two "will-" modes the user has not been asked yet. */
-const getNotificationMode = defineMode("notifications", [
-  "will-grant",
-  "will-deny",
-  "granted",
-  "denied",
-  "failing",
-]);
-
-const PERMISSIONS_BY_MODE = {
-  "will-grant": "undetermined",
-  "will-deny": "undetermined",
-  granted: "granted",
-  denied: "denied",
-  failing: "granted",
-};
-
-const ANSWERS_BY_MODE = { "will-grant": "granted", "will-deny": "denied" };
-
-const getPermission = async () => PERMISSIONS_BY_MODE[getNotificationMode()];
+const { getMode: getNotificationMode, permissionMethods } =
+  definePermissionMode("notifications", ["failing"]);
 
 /** Records reminders and delivers none. `listScheduled` and `simulateTap` are for tests. */
 export const createNotificationFake = () => {
@@ -35,12 +17,7 @@ export const createNotificationFake = () => {
   };
 
   return {
-    getPermission,
-    requestPermission: () => {
-      const mode = getNotificationMode();
-      setMode("notifications", ANSWERS_BY_MODE[mode] ?? mode);
-      return getPermission();
-    },
+    ...permissionMethods,
     schedule: (id, date, text) => addReminder({ id, date, text }),
     scheduleDailyReminder: (id, time, text) => addReminder({ id, time, text }),
     listScheduledIds: async () => [...remindersById.keys()],
@@ -56,8 +33,6 @@ export const createNotificationFake = () => {
       }
       return () => tapListeners.delete(listener);
     },
-    // Stands in for a user who allows notifications there. The app notices on resume.
-    openSettings: async () => setMode("notifications", "granted"),
 
     listScheduled: () => [...remindersById.values()],
     /** A tap before the app subscribes is the tap that launches it. */

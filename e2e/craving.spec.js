@@ -2,13 +2,9 @@ import { createReason } from "../tests/support/factories";
 import { getControl, getText, openTab, pressControl } from "./support/actions";
 import { measureBreathingStart } from "./support/breathing";
 import { expect, test } from "./support/fixtures";
+import { openUrgeHistory } from "./support/navigation";
 
 const BREATHING_START_TIMEOUT_MS = 1000;
-
-const openUrgeHistory = async (page) => {
-  await openTab(page, "Journey");
-  await pressControl(page, /^Craving history/);
-};
 
 for (const tabName of ["Today", "Journey", "Plan", "Journal"]) {
   test(`acceptance 3: the circle moves within 1 s from ${tabName} for a free user with 30 entries`, async ({

@@ -1,10 +1,6 @@
 import { getText, openTab, pressControl } from "./support/actions";
 import { expect, test } from "./support/fixtures";
-
-const openInsights = async (page) => {
-  await openTab(page, "Journey");
-  await openTab(page, "Insights");
-};
+import { openInsights } from "./support/navigation";
 
 test("a cluster opens a plan for that evening", async ({ page, openApp }) => {
   await openApp({ fixture: "premium" });

@@ -9,7 +9,7 @@ import { expect, test } from "./support/fixtures";
 
 const LOCKED_APP = { fixture: "day-48", settings: { biometricLock: true } };
 
-const returnAfter = async (page, duration) => {
+const resumeAppAfter = async (page, duration) => {
   await setAppVisibility(page, false);
   await page.clock.fastForward(duration);
   await setAppVisibility(page, true);
@@ -17,7 +17,7 @@ const returnAfter = async (page, duration) => {
 
 const relockApp = async (page) => {
   await setFakeMode(page, "authentication", "cancelled");
-  await returnAfter(page, "02:00");
+  await resumeAppAfter(page, "02:00");
   await expect(getText(page, "Morrow is locked")).toBeVisible();
 };
 
@@ -50,7 +50,7 @@ test("a short absence does not lock", async ({ page, openApp }) => {
   await openApp(LOCKED_APP);
   await getControl(page, "Settings").waitFor();
   await setFakeMode(page, "authentication", "cancelled");
-  await returnAfter(page, "00:30");
+  await resumeAppAfter(page, "00:30");
   await expect(getControl(page, "Settings")).toBeVisible();
 });
 

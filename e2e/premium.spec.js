@@ -5,13 +5,9 @@ import {
   setFakeMode,
 } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openPaywall } from "./support/navigation";
 
 const DAY_MS = 24 * 3_600_000;
-
-const openPaywall = async (page) => {
-  await pressControl(page, "Settings");
-  await pressControl(page, /^Morrow Premium/);
-};
 
 test("a purchase survives a relaunch without a connection", async ({
   page,

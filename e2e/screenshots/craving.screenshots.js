@@ -3,12 +3,8 @@ import {
   createReason,
   createUrge,
 } from "../../tests/support/factories";
-import {
-  getControl,
-  openTab,
-  pressControl,
-  setFakeMode,
-} from "../support/actions";
+import { getControl, pressControl, setFakeMode } from "../support/actions";
+import { openUrgeHistory } from "../support/navigation";
 import { scrollDown, test } from "../support/screenshots";
 
 const LONGEST_TEXT =
@@ -21,11 +17,6 @@ const pressRepeatedly = async (page, name, pressCount) => {
   for (let index = 0; index < pressCount; index++) {
     await pressControl(page, name);
   }
-};
-
-const openUrgeHistory = async (page) => {
-  await openTab(page, "Journey");
-  await pressControl(page, /^Craving history/);
 };
 
 test("craving flow", async ({ page, openApp, capture }) => {

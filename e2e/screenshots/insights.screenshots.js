@@ -1,12 +1,8 @@
 import { openTab, pressControl, setFakeMode } from "../support/actions";
+import { openInsights } from "../support/navigation";
 import { scrollDown, test } from "../support/screenshots";
 
 const SCROLL_DISTANCE = 620;
-
-const openInsights = async (page) => {
-  await openTab(page, "Journey");
-  await openTab(page, "Insights");
-};
 
 test("insights", async ({ page, openApp, capture }) => {
   await openApp({ fixture: "premium" });

@@ -1,10 +1,6 @@
 import { getControl, pressControl, setFakeMode } from "../support/actions";
+import { openPaywall } from "../support/navigation";
 import { scrollDown, test } from "../support/screenshots";
-
-const openPaywall = async (page) => {
-  await pressControl(page, "Settings");
-  await pressControl(page, /^Morrow Premium/);
-};
 
 const openIconPicker = async (page) => {
   await pressControl(page, "Settings");

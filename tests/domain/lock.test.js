@@ -1,7 +1,7 @@
 import { INITIAL_LOCK_STATE, reduceLock } from "../../client/domain/lock";
 
 const createClock = (wallMs, monotonicMs = wallMs) => ({ wallMs, monotonicMs });
-const launch = (isEnabled) => ({
+const createLaunchEvent = (isEnabled) => ({
   type: "launched",
   isEnabled,
   appState: "active",
@@ -17,13 +17,17 @@ const finishPrompt = (outcome, timeMs = 0) => ({
   clock: createClock(timeMs),
 });
 const START_PROMPT = { type: "authenticationStarted" };
-const UNLOCKED = [launch(true), START_PROMPT, finishPrompt("success")];
+const UNLOCKED = [
+  createLaunchEvent(true),
+  START_PROMPT,
+  finishPrompt("success"),
+];
 
 const reduceEvents = (...events) =>
   events.reduce(reduceLock, INITIAL_LOCK_STATE);
 
 test("a launch with the lock on is locked and mounts no content", () => {
-  expect(reduceEvents(launch(true))).toMatchObject({
+  expect(reduceEvents(createLaunchEvent(true))).toMatchObject({
     isLocked: true,
     canMountContent: false,
   });
@@ -31,7 +35,7 @@ test("a launch with the lock on is locked and mounts no content", () => {
 
 test("the app never locks while the lock is off", () => {
   const state = reduceEvents(
-    launch(false),
+    createLaunchEvent(false),
     enterState("background", 0),
     enterState("active", 600_000),
   );
@@ -39,7 +43,9 @@ test("the app never locks while the lock is off", () => {
 });
 
 test("a restart of the background tasks does not lock again", () => {
-  expect(reduceEvents(...UNLOCKED, launch(true)).isLocked).toBe(false);
+  expect(reduceEvents(...UNLOCKED, createLaunchEvent(true)).isLocked).toBe(
+    false,
+  );
 });
 
 test.each([
@@ -50,7 +56,8 @@ test.each([
   ["lockout", true],
 ])("after the outcome %s, isLocked is %s", (outcome, expected) => {
   expect(
-    reduceEvents(launch(true), START_PROMPT, finishPrompt(outcome)).isLocked,
+    reduceEvents(createLaunchEvent(true), START_PROMPT, finishPrompt(outcome))
+      .isLocked,
   ).toBe(expected);
 });
 
@@ -113,7 +120,7 @@ test("a clock check locks before the resume event", () => {
 
 test("a slow passcode entry in the background does not lock again", () => {
   const state = reduceEvents(
-    launch(true),
+    createLaunchEvent(true),
     START_PROMPT,
     enterState("background", 0),
     finishPrompt("success", 90_000),
@@ -137,7 +144,7 @@ test.each(["inactive", "background"])(
   "a cancelled prompt that made the app %s does not prompt again",
   (appState) => {
     const state = reduceEvents(
-      launch(true),
+      createLaunchEvent(true),
       START_PROMPT,
       enterState(appState, 0),
       finishPrompt("cancelled"),
@@ -149,7 +156,7 @@ test.each(["inactive", "background"])(
 
 test("returning to a locked app prompts again", () => {
   const state = reduceEvents(
-    launch(true),
+    createLaunchEvent(true),
     START_PROMPT,
     finishPrompt("cancelled"),
     enterState("background", 0),

@@ -8,7 +8,7 @@ const TODAY = "2027-01-20";
 const createReset = (date) => createDrinkDay({ date, resetStreak: true });
 const createLoggedDay = (date) => createDrinkDay({ date, resetStreak: false });
 
-const getProgressFor = (runStartDate, drinkDays = [], profileFields = {}) =>
+const getProgressSince = (runStartDate, drinkDays = [], profileFields = {}) =>
   getProgress({
     profile: createProfile({ runStartDate, ...profileFields }),
     drinkDays,
@@ -57,7 +57,7 @@ test.each([
 ])(
   "counts with %s",
   (_name, runStartDate, drinkDays, dayCount, freeDayCount, moneySaved) => {
-    expect(getProgressFor(runStartDate, drinkDays)).toMatchObject({
+    expect(getProgressSince(runStartDate, drinkDays)).toMatchObject({
       dayCount,
       freeDayCount,
       moneySaved,
@@ -66,14 +66,14 @@ test.each([
 );
 
 test("unitsSkipped is freeDayCount times unitsPerDay", () => {
-  expect(getProgressFor("2027-01-10").unitsSkipped).toBe(40);
+  expect(getProgressSince("2027-01-10").unitsSkipped).toBe(40);
 });
 
 test.each(["costPerDrink", "unitsPerDay", "unitsPerDrink"])(
   "moneySaved is null while %s is unset",
   (field) => {
     expect(
-      getProgressFor("2027-01-10", [], { [field]: null }).moneySaved,
+      getProgressSince("2027-01-10", [], { [field]: null }).moneySaved,
     ).toBeNull();
   },
 );
@@ -87,14 +87,14 @@ test("a leap day is counted", () => {
 
 test("consecutiveDayCount restarts after a logged day", () => {
   expect(
-    getProgressFor("2027-01-10", [createLoggedDay("2027-01-17")])
+    getProgressSince("2027-01-10", [createLoggedDay("2027-01-17")])
       .consecutiveDayCount,
   ).toBe(3);
 });
 
 test("highestConsecutiveDayCount keeps the day reached before a logged day", () => {
   expect(
-    getProgressFor("2027-01-10", [createLoggedDay("2027-01-17")])
+    getProgressSince("2027-01-10", [createLoggedDay("2027-01-17")])
       .highestConsecutiveDayCount,
   ).toBe(8);
 });
@@ -124,7 +124,7 @@ test("getProgress equals a day-by-day count", () => {
       fc.array(drinkDayArbitrary, { maxLength: 30 }),
       (elapsedDayCount, drinkDays) => {
         const runStartDate = addDays(TODAY, -elapsedDayCount);
-        expect(getProgressFor(runStartDate, drinkDays)).toMatchObject(
+        expect(getProgressSince(runStartDate, drinkDays)).toMatchObject(
           countDayByDay(runStartDate, elapsedDayCount, drinkDays),
         );
       },

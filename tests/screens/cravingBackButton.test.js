@@ -1,33 +1,14 @@
-import { act, screen } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
+import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { mainNavigation } from "../../client/navigation/navigationActions";
-import { advanceTime, pressControl, renderApp } from "../support/renderApp";
-
-let backListeners;
-
-beforeEach(() => {
-  backListeners = new Set();
-  jest
-    .spyOn(BackHandler, "addEventListener")
-    .mockImplementation((_eventName, listener) => {
-      backListeners.add(listener);
-      return { remove: () => backListeners.delete(listener) };
-    });
-});
+import { pressBackButton } from "../support/backButton";
+import { pressControl, renderApp } from "../support/renderApp";
 
 const openGround = async () => {
   await renderApp({ fixture: "day-48" });
   jest.replaceProperty(Platform, "OS", "android");
   await pressControl("Need a minute");
   await pressControl("Skip");
-};
-
-/** Android calls the listeners latest first, until one returns true. */
-const pressBackButton = async () => {
-  await act(async () =>
-    [...backListeners].reverse().some((listener) => listener()),
-  );
-  await advanceTime(50);
 };
 
 test("Back returns to the previous step", async () => {

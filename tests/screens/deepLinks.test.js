@@ -18,7 +18,11 @@ const RECORDS = {
 };
 const LOCK_SETTINGS = { biometricLock: true };
 
-const launchWith = async ({ link = "none", modes = {}, ...options } = {}) => {
+const launchWithLink = async ({
+  link = "none",
+  modes = {},
+  ...options
+} = {}) => {
   const services = await createTestServices({ records: RECORDS, ...options });
   Object.entries({ link, ...modes }).forEach(([name, mode]) =>
     setMode(name, mode),
@@ -36,12 +40,12 @@ const findBreathingStep = () =>
 
 describe("the breathing link", () => {
   test("opens breathing from a cold start", async () => {
-    await launchWith({ link: BREATHING_LINK });
+    await launchWithLink({ link: BREATHING_LINK });
     expect(await findBreathingStep()).toBeOnTheScreen();
   });
 
   test("opens breathing from a warm start", async () => {
-    await launchWith();
+    await launchWithLink();
     await changeAppState("background");
     await openLink(BREATHING_LINK);
     await changeAppState("active");
@@ -49,12 +53,12 @@ describe("the breathing link", () => {
   });
 
   test("opens breathing before Setup", async () => {
-    await launchWith({ link: BREATHING_LINK, records: {} });
+    await launchWithLink({ link: BREATHING_LINK, records: {} });
     expect(await findBreathingStep()).toBeOnTheScreen();
   });
 
   test("opens breathing when the database does not open", async () => {
-    await launchWith({
+    await launchWithLink({
       link: BREATHING_LINK,
       modes: { database: "open-fails" },
     });
@@ -62,7 +66,7 @@ describe("the breathing link", () => {
   });
 
   test("shows no reason from a locked cold start", async () => {
-    await launchWith({ link: BREATHING_LINK, settings: LOCK_SETTINGS });
+    await launchWithLink({ link: BREATHING_LINK, settings: LOCK_SETTINGS });
     await findBreathingStep();
     expect(
       screen.queryByText(/Clear mornings/, { includeHiddenElements: true }),
@@ -70,7 +74,7 @@ describe("the breathing link", () => {
   });
 
   test("opens breathing when it arrives before the resume that engages the lock", async () => {
-    await launchWith({ settings: LOCK_SETTINGS });
+    await launchWithLink({ settings: LOCK_SETTINGS });
     await screen.findByRole("button", { name: "Log a craving" });
     setMode("authentication", "cancelled");
     await changeAppState("background");
@@ -82,7 +86,7 @@ describe("the breathing link", () => {
   });
 
   test("is not opened again when the app restarts in the same process", async () => {
-    await launchWith({ link: BREATHING_LINK });
+    await launchWithLink({ link: BREATHING_LINK });
     await act(async () => stopApp());
     await act(startApp);
     await advanceTime(1000);
@@ -94,7 +98,7 @@ describe("the breathing link", () => {
 
 describe("an unknown link", () => {
   test("opens Today", async () => {
-    await launchWith();
+    await launchWithLink();
     await pressControl("Settings");
     await openLink(UNKNOWN_LINK);
     expect(
@@ -103,12 +107,12 @@ describe("an unknown link", () => {
   });
 
   test("stays on Setup before there is a profile", async () => {
-    await launchWith({ link: UNKNOWN_LINK, records: {} });
+    await launchWithLink({ link: UNKNOWN_LINK, records: {} });
     expect(screen.getByRole("button", { name: "Begin" })).toBeOnTheScreen();
   });
 
   test("does not get past the lock", async () => {
-    await launchWith({
+    await launchWithLink({
       link: UNKNOWN_LINK,
       settings: LOCK_SETTINGS,
       modes: { authentication: "cancelled" },

@@ -12,6 +12,7 @@ import {
   advanceTime,
   launchApp,
   pressControl,
+  selectTab,
   typeText,
 } from "../support/renderApp";
 import { createTestServices } from "../support/testServices";
@@ -61,8 +62,6 @@ const launchExpired = async (settings) => {
   return services;
 };
 
-const openTab = (name) => pressControl(name, /^(tab|button)$/);
-
 test("Premium is off", async () => {
   await launchExpired();
   expect(useEntitlementStore.getState()).toMatchObject({
@@ -103,7 +102,7 @@ test("a reason can be added", async () => {
 
 test("a plan can be added", async () => {
   await launchExpired();
-  await openTab("Plan");
+  await selectTab("Plan");
   await pressControl("New plan");
   await typeText("Title", "Dinner");
   await pressControl("Save");
@@ -134,7 +133,7 @@ test("Unlock reveals Today", async () => {
 
 test("an entry over the free limit stays editable", async () => {
   await launchExpired();
-  await openTab("Journal");
+  await selectTab("Journal");
   await pressControl(/Walked home/);
   await typeText("What's on your mind?", "Walked home in the rain");
   await pressControl("Save");

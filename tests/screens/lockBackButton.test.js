@@ -1,31 +1,10 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
-import {
-  advanceTime,
-  changeAppState,
-  pressControl,
-  renderApp,
-} from "../support/renderApp";
-
-let backHandlers;
-
-/** Calls the handlers as Android does: latest first, until one returns true. */
-const pressBackButton = async () => {
-  await act(async () => backHandlers.findLast((handler) => handler()));
-  await advanceTime(50);
-};
+import { pressBackButton } from "../support/backButton";
+import { changeAppState, pressControl, renderApp } from "../support/renderApp";
 
 beforeEach(async () => {
-  backHandlers = [];
   jest.spyOn(BackHandler, "exitApp").mockImplementation(() => {});
-  jest
-    .spyOn(BackHandler, "addEventListener")
-    .mockImplementation((_, handler) => {
-      backHandlers.push(handler);
-      return {
-        remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1),
-      };
-    });
   await renderApp({ fixture: "day-48", settings: { biometricLock: true } });
   await pressControl("Unlock");
   await pressControl("Settings");

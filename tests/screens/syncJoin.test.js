@@ -109,11 +109,17 @@ test("a deleted code is explained", async () => {
   expect(screen.getByRole("alert")).toHaveTextContent(/was deleted/);
 });
 
-test("joining offline says so and keeps the typed code", async () => {
+test("joining offline reports no connection", async () => {
   await renderBesideOldPhone();
   setMode("sync", "offline");
   await joinFromSetup();
   expect(screen.getByRole("alert")).toHaveTextContent(/No connection/);
+});
+
+test("joining offline keeps the typed code", async () => {
+  await renderBesideOldPhone();
+  setMode("sync", "offline");
+  await joinFromSetup();
   expect(screen.getByLabelText("Sync code")).toHaveDisplayValue(TEST_CODE);
 });
 

@@ -13,7 +13,7 @@ const installFetch = (implementation) =>
     value: jest.fn(implementation),
   });
 
-const respondWith = (status, { body = "", headers } = {}) =>
+const mockResponse = (status, { body = "", headers } = {}) =>
   installFetch(async () => ({
     status,
     headers: new Headers(headers),
@@ -42,7 +42,7 @@ test.each([undefined, "", "http://sync.example"])(
 );
 
 test("putRecords sends JSON with the bearer token and no cookies", async () => {
-  respondWith(204);
+  mockResponse(204);
   await transport.putRecords({ token, records: [{ id: "1" }] });
   expect(fetch).toHaveBeenCalledWith("https://sync.example/sync/records", {
     method: "PUT",
@@ -84,7 +84,7 @@ test("a network failure has the reason unreachable", async () => {
 });
 
 test("Retry-After is converted to milliseconds", async () => {
-  respondWith(429, { headers: { "Retry-After": "30" } });
+  mockResponse(429, { headers: { "Retry-After": "30" } });
   await expect(transport.deleteAll({ token })).rejects.toMatchObject({
     retryAfterMs: 30_000,
   });
@@ -93,7 +93,7 @@ test("Retry-After is converted to milliseconds", async () => {
 test.each(["getRecords", "putRecords", "deleteAll"])(
   "%s rejects a proxy's HTML page with status 200",
   async (method) => {
-    respondWith(200, { body: "<html>Sign in</html>" });
+    mockResponse(200, { body: "<html>Sign in</html>" });
     await expect(
       transport[method]({ token, since: 0, records: [] }),
     ).rejects.toMatchObject({ reason: "server" });

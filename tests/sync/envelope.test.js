@@ -23,7 +23,8 @@ const createEnvelope = (record = RECORD, type = "DrinkDay") =>
     body: record && JSON.stringify(record),
   });
 
-const decrypt = (envelope) => decryptEnvelope(encryptionKey, envelope);
+const decryptWithTestKey = (envelope) =>
+  decryptEnvelope(encryptionKey, envelope);
 
 const invertPayloadByte = (envelope, index) => {
   const bytes = Buffer.from(envelope.payload, "base64");
@@ -34,7 +35,7 @@ const invertPayloadByte = (envelope, index) => {
 test("a version 1 payload that OpenSSL encrypted decrypts", () => {
   const payload =
     "AQABAgMEBQYHCAkKCwwNDg8QERITFBUWF5wxu3mZhcwz0FPIgTMBWsxZ74eq3rorz4fzWQ7A1FvBXpxAOHfjBmADu7w5Wec4Bt0gofYaVFV2n5YeHBAMvXs6YP75lO7PUWcshfqcf0LtDc8hgUZu142mVmXNsEEnYvr/SW/o4JoG8ExaQGbvHQh/QKlS2FRRtiOB/PIy0sJxFb0mil00P2QTpKJjFTxAsA==";
-  expect(decrypt({ ...HEADER, deleted: false, payload })).toEqual({
+  expect(decryptWithTestKey({ ...HEADER, deleted: false, payload })).toEqual({
     ...HEADER,
     type: "DrinkDay",
     record: RECORD,
@@ -44,11 +45,11 @@ test("a version 1 payload that OpenSSL encrypted decrypts", () => {
 
 test("text in any script survives a round trip", () => {
   const record = { ...RECORD, note: 'бабушка 🌅 "日本" \\ \u0000 end' };
-  expect(decrypt(createEnvelope(record)).record).toEqual(record);
+  expect(decryptWithTestKey(createEnvelope(record)).record).toEqual(record);
 });
 
 test("a tombstone keeps its type inside the ciphertext", () => {
-  expect(decrypt(createEnvelope(null))).toMatchObject({
+  expect(decryptWithTestKey(createEnvelope(null))).toMatchObject({
     type: "DrinkDay",
     record: null,
   });
@@ -72,9 +73,9 @@ test.each([
   ["revision", OTHER_UUID],
   ["deleted", true],
 ])("a changed %s fails decryption", (field, value) => {
-  expect(() => decrypt({ ...createEnvelope(), [field]: value })).toThrow(
-    "invalid tag",
-  );
+  expect(() =>
+    decryptWithTestKey({ ...createEnvelope(), [field]: value }),
+  ).toThrow("invalid tag");
 });
 
 test.each([
@@ -82,9 +83,9 @@ test.each([
   ["nonce", 1, "invalid tag"],
   ["ciphertext", 30, "invalid tag"],
 ])("a changed %s fails decryption", (_part, index, expectedMessage) => {
-  expect(() => decrypt(invertPayloadByte(createEnvelope(), index))).toThrow(
-    expectedMessage,
-  );
+  expect(() =>
+    decryptWithTestKey(invertPayloadByte(createEnvelope(), index)),
+  ).toThrow(expectedMessage);
 });
 
 test("another code's key fails decryption", () => {
@@ -105,6 +106,8 @@ test.each([
 ])(
   "a record with %s fails validation",
   (_description, record, type, message) => {
-    expect(() => decrypt(createEnvelope(record, type))).toThrow(message);
+    expect(() => decryptWithTestKey(createEnvelope(record, type))).toThrow(
+      message,
+    );
   },
 );

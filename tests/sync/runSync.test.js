@@ -164,14 +164,21 @@ describe("the queue", () => {
     ]);
   });
 
-  test("reports an oversized record and pushes the rest", async () => {
+  test("pushes the records beside an oversized one", async () => {
     const transport = createSyncFake();
-    const device = await createSyncedDevice(transport, {
+    await createSyncedDevice(transport, {
       Reason: [createReason({ futureField: "a".repeat(140_000) }), reason],
     });
     expect(await listServerRecords(transport)).toMatchObject([
       { id: reason.id },
     ]);
+  });
+
+  test("quarantines an oversized record", async () => {
+    const transport = createSyncFake();
+    const device = await createSyncedDevice(transport, {
+      Reason: [createReason({ futureField: "a".repeat(140_000) }), reason],
+    });
     expect(await countQuarantined(device)).toBe(1);
   });
 });
@@ -205,7 +212,7 @@ describe("pulling", () => {
     expect(await device.readRows()).toEqual([]);
   });
 
-  test("quarantines an unreadable record and applies the rest", async () => {
+  test("applies the records beside an unreadable one", async () => {
     const transport = createSyncFake();
     const corrupted = createReason();
     await createSyncedDevice(transport, { Reason: [corrupted, reason] });
@@ -214,6 +221,16 @@ describe("pulling", () => {
       {},
     );
     expect(await device.readRows()).toMatchObject([{ id: reason.id }]);
+  });
+
+  test("quarantines an unreadable record", async () => {
+    const transport = createSyncFake();
+    const corrupted = createReason();
+    await createSyncedDevice(transport, { Reason: [corrupted, reason] });
+    const device = await createSyncedDevice(
+      corruptRecord(transport, corrupted.id),
+      {},
+    );
     expect(await countQuarantined(device)).toBe(1);
   });
 
@@ -251,7 +268,7 @@ describe("after the server loses data", () => {
     ]);
   });
 
-  test("a new epoch makes the device pull from the start and push what is missing", async () => {
+  test("a new epoch makes the device pull from the start", async () => {
     setClock("09:00");
     const restoredTransport = createSyncFake({ epoch: 2 });
     await createSyncedDevice(restoredTransport, { Reason: [createReason()] });
@@ -259,6 +276,15 @@ describe("after the server loses data", () => {
     const { second } = await createPair();
     await second.sync({ transport: restoredTransport });
     expect(await second.readRows()).toHaveLength(2);
+  });
+
+  test("a new epoch makes the device push what the server lacks", async () => {
+    setClock("09:00");
+    const restoredTransport = createSyncFake({ epoch: 2 });
+    await createSyncedDevice(restoredTransport, { Reason: [createReason()] });
+    setClock("10:00");
+    const { second } = await createPair();
+    await second.sync({ transport: restoredTransport });
     expect(await listServerRecords(restoredTransport)).toHaveLength(2);
   });
 });

@@ -14,7 +14,7 @@ const setUpScheduler = (task, queueState) => {
   return { runTask, controller, scheduler };
 };
 
-const failWith = (error) => () => Promise.reject(error);
+const createFailingTask = (error) => () => Promise.reject(error);
 
 beforeEach(() => {
   jest.useFakeTimers({ now: 0 });
@@ -72,7 +72,7 @@ test("a failure is retried with backoff", async () => {
 
 test("Retry-After is respected on resume and after a write", async () => {
   const { runTask, scheduler } = setUpScheduler(
-    failWith(createStatusError(429, 60_000)),
+    createFailingTask(createStatusError(429, 60_000)),
   );
   await scheduler.runNow();
   scheduler.runOnConnection();
@@ -83,7 +83,7 @@ test("Retry-After is respected on resume and after a write", async () => {
 
 test("a reconnection skips the backoff of a connection error", async () => {
   const { runTask, scheduler } = setUpScheduler(
-    failWith(new SyncError("unreachable")),
+    createFailingTask(new SyncError("unreachable")),
   );
   await scheduler.runNow();
   scheduler.runOnConnection();
@@ -102,7 +102,7 @@ test("a stored attempt time from a clock that was far ahead waits one hour at mo
 
 test("an abort cancels the retry", async () => {
   const { runTask, controller, scheduler } = setUpScheduler(
-    failWith(createStatusError(503)),
+    createFailingTask(createStatusError(503)),
   );
   await scheduler.runNow();
   controller.abort();

@@ -1,6 +1,5 @@
-import { selectCount } from "./recordReads";
-
 // Records that could not be synced. `envelope` is null for a local record that is too large to push.
+import { selectCount } from "./recordReads";
 
 export const addToQuarantine = (connection, entries) =>
   connection.runAsync(

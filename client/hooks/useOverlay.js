@@ -1,5 +1,6 @@
-import { useEffect, useId } from "react";
+import { useEffect, useEffectEvent, useId } from "react";
 import { Keyboard } from "react-native";
+import { useIsCravingFlowOpen } from "../navigation/useIsRouteOpen";
 import { useLockStore } from "../stores/lockStore";
 import { addOverlay, removeOverlay } from "../stores/overlayStore";
 import { useBackHandler } from "./useBackHandler";
@@ -8,7 +9,16 @@ import { useBackHandler } from "./useBackHandler";
 export const useOverlay = (onClose) => {
   const overlayId = useId();
   const isLocked = useLockStore((state) => state.isLocked);
+  const isCravingFlowOpen = useIsCravingFlowOpen();
+  const handleClose = useEffectEvent(onClose);
   useBackHandler(onClose, !isLocked);
+
+  // A widget or shortcut can open the craving flow under an overlay, which must never cover it.
+  useEffect(() => {
+    if (isCravingFlowOpen) {
+      handleClose();
+    }
+  }, [isCravingFlowOpen]);
 
   useEffect(() => {
     Keyboard.dismiss();

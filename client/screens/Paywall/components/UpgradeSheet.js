@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { Button, HorizonIllustration, Sheet } from "../../../components";
 import { FREE_ENTRY_LIMIT } from "../../../domain/journal";
 import { useIsPremium } from "../../../hooks/useIsPremium";
@@ -14,20 +13,8 @@ const handleOpenRoute = (...request) => {
   mainNavigation.navigate(...request);
 };
 
-/** A widget or shortcut can open the craving flow under the sheet, which must never cover it. */
-const closeOnCravingRoute = () => {
-  if (mainNavigation.ref.getCurrentRoute()?.name === "Craving") {
-    closeUpgradeSheet();
-  }
-};
-
 const UpgradeSheet = () => {
   const isPremium = useIsPremium();
-
-  useEffect(() => {
-    closeOnCravingRoute();
-    return mainNavigation.ref.addListener("state", closeOnCravingRoute);
-  }, []);
 
   if (isPremium) {
     return (

@@ -1,4 +1,5 @@
 import { COLLECTION_KEYS } from "./exportFormat";
+import { combineProfiles } from "./profiles";
 
 /** `stored` is the local `{ updatedAt, isDeleted }` of the version's id, or undefined. */
 const getAction = (version, stored) => {
@@ -12,6 +13,27 @@ const getAction = (version, stored) => {
 };
 
 /**
+ * Setup on a new phone writes a later profile that has no spend or goal, so the file's fill it in.
+ * The result takes the file's `createdAt`, which limits this to the first restore.
+ */
+const completeNewProfile = (profile, localProfile, stored) => {
+  const { createdAt } = profile.record;
+  if (profile.action !== "keep" || localProfile.createdAt === createdAt) {
+    return profile;
+  }
+  const combinedProfile = combineProfiles(profile.record, localProfile);
+  if (JSON.stringify(combinedProfile) === JSON.stringify(localProfile)) {
+    return profile;
+  }
+  return {
+    ...profile,
+    record: { ...combinedProfile, createdAt },
+    updatedAt: stored.updatedAt + 1,
+    action: "update",
+  };
+};
+
+/**
  * Decides what a restore does with each of the file's `versions`. `storedById` is a Map of the
  * local rows. `hasStartDateConflict` means that the user chooses between the two profiles.
  */
@@ -20,12 +42,15 @@ export const planRestore = ({ versions, storedById, localProfile }) => {
     ...version,
     action: getAction(version, storedById.get(version.id)),
   }));
+  const hasStartDateConflict =
+    localProfile !== null &&
+    localProfile.runStartDate !== profile.record.runStartDate;
   return {
-    profile,
+    profile: hasStartDateConflict
+      ? profile
+      : completeNewProfile(profile, localProfile, storedById.get(profile.id)),
     records,
-    hasStartDateConflict:
-      localProfile !== null &&
-      localProfile.runStartDate !== profile.record.runStartDate,
+    hasStartDateConflict,
   };
 };
 

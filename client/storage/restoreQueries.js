@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { splitIntoBatches } from "../domain/batches";
 import { planRestore } from "../domain/restorePlan";
 import { PROFILE_ID } from "../domain/schemas";
+import { markEarnedBadgesCelebrated } from "./celebrations";
 import { readRecord } from "./recordReads";
 import { mergeVersions, writeLocalChanges } from "./recordWrites";
 
@@ -65,4 +66,5 @@ export const writeRestore = async (
     await writeVersions(connection, batch);
     reportProgress((index + 1) / batches.length);
   }
+  await markEarnedBadgesCelebrated(connection);
 };

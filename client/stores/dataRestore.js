@@ -11,6 +11,7 @@ import { createYieldPoint } from "../utils/yieldPoint";
 import { refreshCopyReminder } from "./copyReminderStore";
 import { getServices } from "./dependencies";
 import { commitChanges, runQuery } from "./recordStore";
+import { requestPermissionForPlans } from "./reminderStore";
 
 const MAX_BLOCKING_DURATION_MS = 40;
 
@@ -51,4 +52,5 @@ export const applyRestore = async (
     await writeLastExportTime(connection, Math.min(exportedAt, Date.now()));
   });
   await refreshCopyReminder();
+  await requestPermissionForPlans();
 };

@@ -79,6 +79,13 @@ export const requestReminderPermission = async () => {
   }
 };
 
+/** Asks for permission if a plan needs a reminder. For plans that arrive by restore or sync. */
+export const requestPermissionForPlans = async () => {
+  if ((await loadPlanReminders()).length > 0) {
+    requestReminderPermission();
+  }
+};
+
 /** `reminderTime` is HH:mm, or null for no daily reminder. */
 export const setDailyReminderTime = async (reminderTime) => {
   await updateSettings({ reminderTime });

@@ -10,6 +10,7 @@ import { subscribeToResume } from "../utils/appState";
 import { getDatabase, getServices } from "./dependencies";
 import { saveLocalValue } from "./localValues";
 import { refreshRecords, subscribeToRecords } from "./recordStore";
+import { requestPermissionForPlans } from "./reminderStore";
 import { deletePairing } from "./syncPairing";
 import {
   refreshSyncStatus,
@@ -46,6 +47,7 @@ const createSession = (code, signal) => ({
 const createSyncTask = (session) => {
   let hasRetriedQuarantine = false;
   return async () => {
+    const wasJoining = useSyncStatusStore.getState().isJoining;
     useSyncStatusStore.setState({ isSyncing: true });
     try {
       if (!hasRetriedQuarantine) {
@@ -53,6 +55,9 @@ const createSyncTask = (session) => {
         hasRetriedQuarantine = true;
       }
       await runSync(session);
+      if (wasJoining) {
+        await requestPermissionForPlans();
+      }
     } catch (error) {
       if (getErrorReason(error) === "revoked" && !session.signal.aborted) {
         await handleRevocation();

@@ -1,5 +1,6 @@
 import { PROFILE_ID } from "../domain/schemas";
-import { combineProfiles } from "../domain/syncProfile";
+import { combineProfiles } from "../domain/profiles";
+import { markEarnedBadgesCelebrated } from "../storage/celebrations";
 import { readRecord } from "../storage/recordReads";
 import { mergeVersions, writeLocalChanges } from "../storage/recordWrites";
 import { updateCheckpoint } from "../storage/syncCheckpoint";
@@ -43,6 +44,7 @@ export const finishJoin = async (connection, chosenStartDate) => {
       { type: "Profile", id: PROFILE_ID, record },
     ]);
   }
+  await markEarnedBadgesCelebrated(connection);
   await clearDeferredVersions(connection);
   await updateCheckpoint(connection, {
     isJoining: false,

@@ -5,6 +5,7 @@ import {
   findPendingBadge,
   FIRST_BADGE_DAY_COUNT,
 } from "../../../domain/celebrations";
+import { useChangeCount } from "../../../hooks/useChangeCount";
 import { useToday } from "../../../hooks/useToday";
 import {
   loadCelebrations,
@@ -26,9 +27,11 @@ const CelebrationHost = ({ progress }) => {
   const isFirstBadge = badge?.dayCount === FIRST_BADGE_DAY_COUNT;
   const isOpen = useCelebrationGate(badge !== null);
 
+  // A restore or a sync join refreshes the profile and rewrites the celebrations.
+  const profileChangeCount = useChangeCount(["Profile"]);
   useEffect(() => {
     loadCelebrations().catch(ignoreError);
-  }, []);
+  }, [profileChangeCount]);
 
   useEffect(() => {
     if (isOpen) {

@@ -15,11 +15,12 @@ const hasSpend = (profile) =>
 
 const hasDefaultGoal = (profile) => profile.goalType === "quit";
 
-/** Returns `syncedProfile`, with the spend and the goal of `localProfile` where it has set none. */
-export const combineProfiles = (localProfile, syncedProfile) => ({
-  ...syncedProfile,
-  ...(!hasSpend(syncedProfile) &&
-    hasSpend(localProfile) &&
-    pickFields(localProfile, SPEND_FIELDS)),
-  ...(hasDefaultGoal(syncedProfile) && pickFields(localProfile, GOAL_FIELDS)),
+/** Returns `preferredProfile`, with the spend and the goal of `fallbackProfile` where it has set none. */
+export const combineProfiles = (fallbackProfile, preferredProfile) => ({
+  ...preferredProfile,
+  ...(!hasSpend(preferredProfile) &&
+    hasSpend(fallbackProfile) &&
+    pickFields(fallbackProfile, SPEND_FIELDS)),
+  ...(hasDefaultGoal(preferredProfile) &&
+    pickFields(fallbackProfile, GOAL_FIELDS)),
 });

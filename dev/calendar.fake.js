@@ -13,7 +13,7 @@ const { getMode: getCalendarMode, permissionMethods } = definePermissionMode(
 /** `dayOffset` counts from today. */
 const SAMPLE_EVENTS = [
   { id: "101", title: "Barber", dayOffset: 1, time: "12:30" },
-  { id: "102", title: "Priya and Tom's wedding", dayOffset: 2, time: "14:00" },
+  { id: "102", title: "Cousin's wedding", dayOffset: 2, time: "14:00" },
   { id: "103", title: "Public holiday", dayOffset: 4, time: null },
   {
     id: "104",

@@ -2,6 +2,9 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../constants/theme";
 import Chip from "./Chip";
 
+/** More block chips than this need a smaller gap to fit one row at 320 points. */
+const MAX_LOOSE_BLOCK_COUNT = 5;
+
 const toggleValue = (values, value) =>
   values.includes(value)
     ? values.filter((other) => other !== value)
@@ -21,7 +24,10 @@ const ChipGroup = ({
   <View
     role={isMultiple ? "group" : "radiogroup"}
     aria-label={label}
-    style={styles.group}
+    style={[
+      styles.group,
+      options.length > MAX_LOOSE_BLOCK_COUNT && isBlock && styles.tight,
+    ]}
   >
     {options.map((option) => (
       <Chip
@@ -49,6 +55,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs / 2,
   },
+  tight: { columnGap: spacing.xs },
 });
 
 export default ChipGroup;

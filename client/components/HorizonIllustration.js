@@ -10,18 +10,21 @@ import Svg, {
   Stop,
 } from "react-native-svg";
 import { colors, illustrationColors } from "../constants/theme";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 import Icon from "./Icon";
 
 const SIZE = 128;
 const ICON_SIZE = 44;
 const ICON_TOP = 26;
+const SHORT_WINDOW_SCALE = 0.625;
 
 /** A round window in which `icon` rises over the hills. */
 const HorizonIllustration = ({ icon, color = "primary" }) => {
   const id = useId();
+  const scale = useIsShortWindow() ? SHORT_WINDOW_SCALE : 1;
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={SIZE} height={SIZE} viewBox="0 0 128 128">
+      <Svg width={SIZE * scale} height={SIZE * scale} viewBox="0 0 128 128">
         <Defs>
           <ClipPath id={`${id}clip`}>
             <Circle cx={64} cy={64} r={63} />
@@ -60,8 +63,8 @@ const HorizonIllustration = ({ icon, color = "primary" }) => {
           stroke={colors.controlOutline}
         />
       </Svg>
-      <View style={styles.icon}>
-        <Icon name={icon} color={color} size={ICON_SIZE} />
+      <View style={[styles.icon, { top: ICON_TOP * scale }]}>
+        <Icon name={icon} color={color} size={ICON_SIZE * scale} />
       </View>
     </View>
   );
@@ -69,7 +72,7 @@ const HorizonIllustration = ({ icon, color = "primary" }) => {
 
 const styles = StyleSheet.create({
   illustration: { alignSelf: "center", alignItems: "center" },
-  icon: { position: "absolute", top: ICON_TOP },
+  icon: { position: "absolute" },
 });
 
 export default HorizonIllustration;

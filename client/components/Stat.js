@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { spacing } from "../constants/theme";
 import AppText from "./AppText";
 
 /** A figure above its label, read as one phrase. It grows to share a wrapping row. */
@@ -22,7 +23,7 @@ const Stat = ({
 );
 
 const styles = StyleSheet.create({
-  stat: { flexGrow: 1, flexShrink: 1 },
+  stat: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.sm },
 });
 
 export default Stat;

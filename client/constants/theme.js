@@ -94,6 +94,12 @@ export const typography = {
     lineHeight: 100,
     letterSpacing: -3,
   },
+  displaySmall: {
+    fontFamily: fonts.extraBold,
+    fontSize: 76,
+    lineHeight: 84,
+    letterSpacing: -2,
+  },
   brand: {
     fontFamily: fonts.extraBold,
     fontSize: 44,
@@ -130,6 +136,7 @@ export const typography = {
 /** Limits of the system font scale for variants that are already large or sit in a fixed frame. */
 export const maxFontScales = {
   display: 1,
+  displaySmall: 1,
   brand: 1.2,
   title: 1.4,
   stat: 1.5,

@@ -31,3 +31,6 @@ export const createDrinkDayFormSchema = ({ profile, today, savedDate }) =>
     resetStreak: v.boolean("Choose whether to keep or reset your count."),
     note: drinkDaySchema.entries.note,
   });
+
+export const findDrinkDay = (drinkDays, date) =>
+  drinkDays.find((drinkDay) => drinkDay.date === date);

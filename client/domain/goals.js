@@ -111,7 +111,12 @@ export const getGoalFields = (
   const goalStartDates = {
     quit: null,
     dry_month: dryMonthStartDate,
-    cut_down: profile.goalType === "cut_down" ? profile.goalStartDate : today,
+    // A new limit starts a new count of weeks, so it never judges earlier ones.
+    cut_down:
+      profile.goalType === "cut_down" &&
+      profile.weeklyDrinkDayLimit === weeklyDrinkDayLimit
+        ? profile.goalStartDate
+        : today,
   };
   return {
     goalType,

@@ -16,13 +16,21 @@ const listMilestones = (dayCount) => {
   return [...fixedMilestones, ...yearlyMilestones];
 };
 
+/** A title such as "Two months" claims an unbroken run. This one does not. */
+const formatFreeDayTitle = ({ dayCount }) =>
+  dayCount === 1 ? "1 free day" : `${dayCount.toLocaleString("en")} free days`;
+
 export const getNextMilestone = (progress) => {
-  const { milestoneDayCount } = progress.currentRun;
+  const { milestoneDayCount, loggedDates } = progress.currentRun;
   const milestone = listMilestones(milestoneDayCount).find(
     ({ dayCount }) => dayCount > milestoneDayCount,
   );
   return {
     ...milestone,
+    title:
+      progress.isCuttingDown || loggedDates.length > 0
+        ? formatFreeDayTitle(milestone)
+        : milestone.title,
     remainingDayCount: milestone.dayCount - milestoneDayCount,
     completedFraction: milestoneDayCount / milestone.dayCount,
   };
@@ -37,7 +45,7 @@ const getEarnedDate = (run, milestone) =>
   );
 
 /** Returns each milestone with the `earnedDate` of the first run that reached it, or null. */
-export const listBadges = ({ runs }) => {
+export const listBadges = ({ runs, isCuttingDown }) => {
   const highestDayCount = Math.max(...runs.map((run) => run.milestoneDayCount));
   return listMilestones(highestDayCount).map((milestone) => {
     const run = runs.find(
@@ -45,6 +53,7 @@ export const listBadges = ({ runs }) => {
     );
     return {
       ...milestone,
+      title: isCuttingDown ? formatFreeDayTitle(milestone) : milestone.title,
       earnedDate: run ? getEarnedDate(run, milestone) : null,
     };
   });

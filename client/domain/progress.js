@@ -77,6 +77,7 @@ export const getProgress = ({ profile, drinkDays, today }) => {
   const dailySpend = getDailySpend(profile);
 
   return {
+    isCuttingDown: profile.goalType === "cut_down",
     firstDate,
     drinkDates: new Set(drinkDates.map(({ date }) => date)),
     runs,

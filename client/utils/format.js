@@ -70,12 +70,18 @@ export const formatRelativeDate = (date, today) => {
   return labels[date] ?? formatWeekdayAndDate(date, today);
 };
 
+/** Keyed by `uses24hourClock`. If that is null, the locale decides. */
+const HOUR_CYCLES = new Map([
+  [true, "h23"],
+  [false, "h12"],
+]);
+
 /** Formats an HH:mm `time` for the phone's 12-hour or 24-hour clock. */
 export const formatTime = (time) =>
   formatWallClock("2000-01-01", time, {
     hour: "numeric",
     minute: "2-digit",
-    hourCycle: getLocale().uses24hourClock ? "h23" : "h12",
+    hourCycle: HOUR_CYCLES.get(getLocale().uses24hourClock),
   });
 
 export const formatInstantTime = (instant) => formatTime(getLocalTime(instant));

@@ -39,6 +39,7 @@ test("day 48", async ({ page, openApp, capture }) => {
 test("drinking day sheet", async ({ page, openApp, capture }) => {
   await openApp({ fixture: "day-48" });
   await pressControl(page, "I drank");
+  await capture("today-drink-sheet-open");
   await pressControl(page, "Another day", "radio");
   await pressControl(page, "Save");
   await capture("today-drink-sheet-error");

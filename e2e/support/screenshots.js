@@ -72,6 +72,7 @@ export const test = base.extend({
 
     await provide(async (name) => {
       if (fontScale !== 1) {
+        await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
         await applyFontScale(page, fontScale);
       }
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);

@@ -2,8 +2,6 @@ import { readRecords } from "../../client/storage/recordReads";
 import { runQuery } from "../../client/stores/recordStore";
 import { renderApp, selectTab } from "./renderApp";
 
-export const pressPlanTab = () => selectTab("Plan");
-
 /** Renders the app with only `plans`, on the Plan tab, and returns the services. */
 export const openPlanTab = async (plans = [], options) => {
   const services = await renderApp({
@@ -11,7 +9,7 @@ export const openPlanTab = async (plans = [], options) => {
     records: { Plan: plans },
     ...options,
   });
-  await pressPlanTab();
+  await selectTab("Plan");
   return services;
 };
 

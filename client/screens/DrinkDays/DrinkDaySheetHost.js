@@ -5,9 +5,15 @@ import {
 import DrinkDaySheet from "./components/DrinkDaySheet";
 
 const DrinkDaySheetHost = () => {
-  const { isOpen, date } = useDrinkDaySheetStore();
+  const { isOpen, date, onSaved } = useDrinkDaySheetStore();
   return (
-    isOpen && <DrinkDaySheet initialDate={date} onClose={closeDrinkDaySheet} />
+    isOpen && (
+      <DrinkDaySheet
+        initialDate={date}
+        onSaved={onSaved}
+        onClose={closeDrinkDaySheet}
+      />
+    )
   );
 };
 

@@ -1,7 +1,7 @@
 import { useNavigationState, useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { endJourneyVisit } from "../../stores/journeyVisitStore";
+import { subscribeToSuspend } from "../../utils/appState";
 
 /**
  * Ends the visit when another tab is selected or the app leaves the foreground.
@@ -17,14 +17,9 @@ export const useJourneyVisit = () => {
     if (!isTabSelected) {
       return undefined;
     }
-    // "inactive" counts too, because iOS shows the app switcher in that state.
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState !== "active") {
-        endJourneyVisit();
-      }
-    });
+    const unsubscribe = subscribeToSuspend(endJourneyVisit);
     return () => {
-      subscription.remove();
+      unsubscribe();
       endJourneyVisit();
     };
   }, [isTabSelected]);

@@ -23,10 +23,11 @@ export const usePlanActions = (plan) => {
   });
 
   // The evening took place, so the plan is done. The drinking day is a record of its own.
-  const [reportDrink] = useAsyncAction(async () => {
-    await setPlanStatus(plan, "done");
-    openDrinkDaySheet({ date: getNightDate(plan.at) });
-  });
+  const reportDrink = () =>
+    openDrinkDaySheet({
+      date: getNightDate(plan.at),
+      onSaved: () => setPlanStatus(plan, "done"),
+    });
 
   const deleteWithUndo = useDeleteWithUndo("Plan", navigation.goBack);
 

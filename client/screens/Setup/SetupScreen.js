@@ -8,10 +8,14 @@ import {
   SunriseScreen,
 } from "../../components";
 import { spacing } from "../../constants/theme";
+import { useIsShortWindow } from "../../hooks/useIsShortWindow";
 import ReturningUserSheet from "./components/ReturningUserSheet";
 import StartDateCard from "./components/StartDateCard";
 
+const SHORT_HERO_HEIGHT = 200;
+
 const SetupScreen = ({ navigation }) => {
+  const isShortWindow = useIsShortWindow();
   const [isReturningSheetOpen, setIsReturningSheetOpen] = useState(false);
 
   const handleSelectRoute = (routeName) => {
@@ -21,10 +25,14 @@ const SetupScreen = ({ navigation }) => {
 
   return (
     <SunriseScreen
+      heroHeight={isShortWindow ? SHORT_HERO_HEIGHT : undefined}
       sunPosition={0.5}
       sunElevation={0.15}
       hero={
-        <Stack gap={null} style={styles.brand}>
+        <Stack
+          gap={null}
+          style={[styles.brand, isShortWindow && styles.shortBrand]}
+        >
           <AppText variant="brand" role="heading" align="center">
             Morrow
           </AppText>
@@ -62,6 +70,7 @@ const SetupScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   brand: { marginTop: spacing.xxl + spacing.sm, marginBottom: 4 * spacing.xxl },
+  shortBrand: { marginTop: 0, marginBottom: 3 * spacing.xxl },
   warning: { justifyContent: "center", paddingHorizontal: spacing.lg },
   link: { textDecorationLine: "underline" },
 });

@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import {
   AppText,
   Button,
   Card,
+  DiscreetGate,
   IconButton,
   Stack,
   Stat,
@@ -19,7 +21,8 @@ import { useToday } from "../../hooks/useToday";
 import { updateProfile } from "../../stores/profile";
 import { formatMoney, formatNumber } from "../../utils/format";
 
-const DryMonthFinishScreen = ({ navigation }) => {
+const DryMonthSummary = () => {
+  const navigation = useNavigation();
   const profile = useProfile();
   const progress = useProgress();
   const today = useToday();
@@ -36,7 +39,7 @@ const DryMonthFinishScreen = ({ navigation }) => {
 
   return (
     <SunriseScreen
-      sunElevation={1}
+      sunElevation={0.8}
       hero={
         <Stack gap="xs" style={styles.hero}>
           <IconButton
@@ -91,8 +94,14 @@ const DryMonthFinishScreen = ({ navigation }) => {
   );
 };
 
+const DryMonthFinishScreen = () => (
+  <DiscreetGate screenTitle="Dry month">
+    <DryMonthSummary />
+  </DiscreetGate>
+);
+
 const styles = StyleSheet.create({
-  hero: { paddingBottom: 3 * spacing.xxl },
+  hero: { paddingBottom: 5 * spacing.xxl },
   label: { marginTop: spacing.md },
 });
 

@@ -7,13 +7,14 @@ import { useProgress } from "../../hooks/useProgress";
 import KeepCopyCard from "../Data/components/KeepCopyCard";
 import CelebrationHost from "../Journey/components/CelebrationHost";
 import CurrentTimelineCard from "../Journey/components/CurrentTimelineCard";
+import LastNightOutcomeCard from "../Plan/components/LastNightOutcomeCard";
 import TonightPlanCard from "../Plan/components/TonightPlanCard";
 import ReasonsCard from "../Reasons/components/ReasonsCard";
 import DayCountHero from "./components/DayCountHero";
-import DryMonthCard from "./components/DryMonthCard";
+import GoalCard from "./components/GoalCard";
 import QuickActionRow from "./components/QuickActionRow";
+import RunCaption from "./components/RunCaption";
 import SummaryCard from "./components/SummaryCard";
-import WeeklyLimitCard from "./components/WeeklyLimitCard";
 
 const DISCREET_SUN_ELEVATION = 0.5;
 
@@ -32,22 +33,14 @@ const TodayScreen = () => {
       }
       sunPosition={0.8}
       hero={
-        <DayCountHero
-          profile={profile}
-          progress={progress}
-          isDiscreet={isDiscreet}
-        />
+        <DayCountHero dayCount={progress.dayCount} isDiscreet={isDiscreet} />
       }
     >
+      <RunCaption progress={progress} isDiscreet={isDiscreet} />
       {isPlanFirst && <TonightPlanCard />}
       {!isDiscreet && (
         <>
-          {profile.goalType === "dry_month" && (
-            <DryMonthCard profile={profile} progress={progress} />
-          )}
-          {profile.goalType === "cut_down" && (
-            <WeeklyLimitCard profile={profile} progress={progress} />
-          )}
+          <GoalCard progress={progress} />
           <SummaryCard
             profile={profile}
             progress={progress}
@@ -58,6 +51,7 @@ const TodayScreen = () => {
       <QuickActionRow />
       {!isDiscreet && <CelebrationHost progress={progress} />}
       {!isPlanFirst && <TonightPlanCard />}
+      <LastNightOutcomeCard />
       <ReasonsCard />
       {!isDiscreet && <CurrentTimelineCard progress={progress} />}
       <KeepCopyCard />

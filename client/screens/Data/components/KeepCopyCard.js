@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { Button, NoticeCard } from "../../../components";
 import { isCopyReminderDue } from "../../../domain/copyReminder";
 import { useAsyncAction } from "../../../hooks/useAsyncAction";
+import { useIsSyncOn } from "../../../hooks/useIsSyncOn";
 import { useProfile } from "../../../hooks/useProfile";
 import { useToday } from "../../../hooks/useToday";
 import {
@@ -10,13 +11,12 @@ import {
   refreshCopyReminder,
   useCopyReminderStore,
 } from "../../../stores/copyReminderStore";
-import { useSettingsStore } from "../../../stores/settingsStore";
 
 const KeepCopyCard = () => {
   const navigation = useNavigation();
   const today = useToday();
   const profile = useProfile();
-  const isSyncEnabled = useSettingsStore((state) => state.syncEnabled);
+  const isSyncEnabled = useIsSyncOn();
   const isDue = useCopyReminderStore(
     (state) =>
       state.isLoaded &&

@@ -62,7 +62,7 @@ const DrinkDayForm = ({ title, drinkDay }) => {
           characterLimit={LIMITS.drinkDayNoteLength}
         />
         <Button
-          variant="text"
+          variant="outline"
           color="danger"
           icon="trash-outline"
           label="Remove this day"

@@ -1,23 +1,11 @@
-import { useState } from "react";
 import { Button, Sheet } from "../../../components";
-import {
-  createDrinkDayFormSchema,
-  getDefaultResetStreak,
-  getProposedDrinkDate,
-} from "../../../domain/drinkDays";
+import { getProgress } from "../../../domain/progress";
 import { useIsDiscreet } from "../../../hooks/useIsDiscreet";
 import { useProfile } from "../../../hooks/useProfile";
-import { useProgress } from "../../../hooks/useProgress";
-import { useSaveForm } from "../../../hooks/useSaveForm";
 import { useToday } from "../../../hooks/useToday";
-import { useClockStore } from "../../../stores/clockStore";
-import {
-  createRecordId,
-  deleteRecord,
-  saveRecord,
-} from "../../../stores/recordStore";
+import { useRecordStore } from "../../../stores/recordStore";
 import { formatCount } from "../../../utils/format";
-import { showUndoToast } from "../../../utils/toast";
+import { useDrinkDayForm } from "../useDrinkDayForm";
 import DrinkDateField from "./DrinkDateField";
 import ResetChoiceField from "./ResetChoiceField";
 
@@ -31,43 +19,39 @@ const getReassurance = ({ freeDayCount, moneySaved }, isDiscreet) => {
     : `Your ${freeDays} and your badges stay yours.`;
 };
 
-const DrinkDaySheet = ({ initialDate, onClose }) => {
+const DrinkDaySheet = ({ initialDate, onSaved, onClose }) => {
   const profile = useProfile();
-  const progress = useProgress();
+  const drinkDays = useRecordStore((state) => state.drinkDays);
   const today = useToday();
   const isDiscreet = useIsDiscreet();
-  const [id] = useState(createRecordId);
-
-  const { form, handleSave } = useSaveForm({
-    schema: createDrinkDayFormSchema({ profile, today }),
-    defaultValues: {
-      date:
-        initialDate ??
-        getProposedDrinkDate({ profile, ...useClockStore.getState() }),
-      resetStreak: getDefaultResetStreak(profile),
-    },
-    onSave: async (values) => {
-      await saveRecord("DrinkDay", { id, ...values });
+  const { control, handleSave, date, drinkDayId } = useDrinkDayForm({
+    initialDate,
+    onSaved: async () => {
+      await onSaved?.();
       onClose();
-      showUndoToast("Drinking day logged.", () => deleteRecord("DrinkDay", id));
     },
+  });
+  const progressAfterSave = getProgress({
+    profile,
+    today,
+    drinkDays: [...drinkDays, { date, resetStreak: false }],
   });
 
   return (
     <Sheet
       title={
-        profile.goalType === "cut_down"
+        progressAfterSave.isCuttingDown
           ? "Log a drinking day"
           : "Thanks for being honest"
       }
-      description={getReassurance(progress, isDiscreet)}
+      description={getReassurance(progressAfterSave, isDiscreet)}
       onClose={onClose}
     >
       <DrinkDateField
-        control={form.control}
-        minDate={isDiscreet ? undefined : progress.firstDate}
+        control={control}
+        minDate={isDiscreet ? undefined : progressAfterSave.firstDate}
       />
-      <ResetChoiceField control={form.control} drinkDayId={id} />
+      <ResetChoiceField control={control} drinkDayId={drinkDayId} />
       <Button label="Save" onPress={handleSave} />
     </Sheet>
   );

@@ -11,6 +11,9 @@ const DRINK_DATE_CARD = {
   hasSupportLink: true,
 };
 
+/** The first cards are about withdrawal, and would repeat every week for a person who is cutting down. */
+const WITHDRAWAL_CARD_DAY_COUNT = 3;
+
 /** Names the consecutive days when they differ from the day count on Today. */
 const getLabel = ({ consecutiveDayCount, dayCount }) =>
   consecutiveDayCount === 0 || consecutiveDayCount === dayCount
@@ -19,6 +22,13 @@ const getLabel = ({ consecutiveDayCount, dayCount }) =>
 
 const CurrentTimelineCard = ({ progress }) => {
   const navigation = useNavigation();
+  const isBetweenPlannedDrinkDays =
+    progress.isCuttingDown &&
+    progress.drinkDates.size > 0 &&
+    progress.consecutiveDayCount <= WITHDRAWAL_CARD_DAY_COUNT;
+  if (isBetweenPlannedDrinkDays) {
+    return null;
+  }
   return (
     <Card>
       <TimelineCardContent

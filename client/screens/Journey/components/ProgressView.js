@@ -2,7 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { ListRow, ListSection, ScrollContent } from "../../../components";
 import { spacing } from "../../../constants/theme";
+import { useIsDiscreet } from "../../../hooks/useIsDiscreet";
 import { useProgress } from "../../../hooks/useProgress";
+import GoalCard from "../../Today/components/GoalCard";
 import BadgeGrid from "./BadgeGrid";
 import MoneySavedTile from "./MoneySavedTile";
 import RunTile from "./RunTile";
@@ -10,10 +12,13 @@ import YearDotsCard from "./YearDotsCard";
 
 const ProgressView = () => {
   const navigation = useNavigation();
+  const isDiscreet = useIsDiscreet();
   const progress = useProgress();
 
   return (
     <ScrollContent>
+      {/* Discreet mode hides the goal on Today. */}
+      {isDiscreet && <GoalCard progress={progress} />}
       <YearDotsCard progress={progress} />
       <View style={styles.tiles}>
         <MoneySavedTile progress={progress} />

@@ -28,6 +28,12 @@ const TimelineView = () => {
           tomorrow. Everything you learned comes with you.
         </AppText>
       )}
+      {progress.consecutiveDayCount > 0 &&
+        progress.consecutiveDayCount < progress.dayCount && (
+          <AppText color="muted">
+            The story follows alcohol-free days in a row.
+          </AppText>
+        )}
       {cards.map((card, index) => (
         <TimelineRow
           key={card.day}

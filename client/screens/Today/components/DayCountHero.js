@@ -3,53 +3,40 @@ import { StyleSheet, View } from "react-native";
 import { AppText, IconButton, Stack } from "../../../components";
 import { spacing } from "../../../constants/theme";
 import { useToday } from "../../../hooks/useToday";
-import {
-  formatCount,
-  formatDayAndMonth,
-  formatNumber,
-  formatWeekdayAndDate,
-} from "../../../utils/format";
+import { formatNumber, formatWeekdayAndDate } from "../../../utils/format";
 
-const describeRun = ({ profile, progress, today }) => {
-  const { startDate, loggedDates, dayCount } = progress.currentRun;
-  if (dayCount === 0) {
-    return "Be kind to yourself tonight.";
-  }
-  const date = formatDayAndMonth(startDate, today);
-  if (loggedDates.length > 0) {
-    return `Since ${date} · ${formatCount(loggedDates.length, "drinking day")}`;
-  }
-  return profile.goalType === "cut_down"
-    ? `Since ${date}`
-    : `Alcohol-free since ${date}`;
-};
+/** From here the figure is wide enough to reach the sun on a narrow phone. */
+const WIDE_DAY_COUNT = 1000;
 
 const getHeadline = (dayCount, isDiscreet) => {
   if (isDiscreet) {
-    return { caption: "Day", figure: "•••", label: "Day count hidden" };
+    return {
+      caption: "Day",
+      figure: "•••",
+      variant: "display",
+      label: "Day count hidden",
+    };
   }
   if (dayCount === 0) {
     return {
       caption: "A fresh start",
       figure: "Tomorrow is Day 1",
       label: "Tomorrow is Day 1",
-      isSentence: true,
+      variant: "brand",
     };
   }
   return {
     caption: "Day",
     figure: formatNumber(dayCount),
+    variant: dayCount < WIDE_DAY_COUNT ? "display" : "displaySmall",
     label: `Day ${formatNumber(dayCount)}`,
   };
 };
 
-const DayCountHero = ({ profile, progress, isDiscreet }) => {
+const DayCountHero = ({ dayCount, isDiscreet }) => {
   const navigation = useNavigation();
   const today = useToday();
-  const { caption, figure, label, isSentence } = getHeadline(
-    progress.dayCount,
-    isDiscreet,
-  );
+  const { caption, figure, label, variant } = getHeadline(dayCount, isDiscreet);
 
   return (
     <View style={styles.hero}>
@@ -73,17 +60,12 @@ const DayCountHero = ({ profile, progress, isDiscreet }) => {
           {caption}
         </AppText>
         <AppText
-          variant={isSentence ? "brand" : "display"}
-          style={isSentence && styles.sentence}
+          variant={variant}
+          style={variant === "brand" && styles.sentence}
         >
           {figure}
         </AppText>
       </View>
-      <AppText style={styles.description}>
-        {isDiscreet
-          ? "Discreet mode is on"
-          : describeRun({ profile, progress, today })}
-      </AppText>
     </View>
   );
 };
@@ -91,16 +73,14 @@ const DayCountHero = ({ profile, progress, isDiscreet }) => {
 const SENTENCE_WIDTH = 250;
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, paddingBottom: spacing.md },
+  hero: { paddingBottom: spacing.xxl },
   date: { flex: 1 },
   headline: {
-    flexGrow: 1,
     paddingLeft: spacing.xs,
     paddingTop: spacing.xs,
     paddingBottom: spacing.xxl,
   },
   sentence: { maxWidth: SENTENCE_WIDTH },
-  description: { paddingLeft: spacing.xs },
 });
 
 export default DayCountHero;

@@ -15,13 +15,7 @@ import { formatCount, formatMoney, formatNumber } from "../../../utils/format";
 
 const SummaryCard = ({ profile, progress, milestone }) => {
   const navigation = useNavigation();
-  const { moneySaved, unitsSkipped, currentRun } = progress;
-  // A title such as "Two months" would claim an unbroken run.
-  const isUnbroken =
-    profile.goalType !== "cut_down" && currentRun.loggedDates.length === 0;
-  const milestoneTitle = isUnbroken
-    ? milestone.title
-    : formatCount(milestone.dayCount, "free day");
+  const { moneySaved, unitsSkipped } = progress;
 
   return (
     <Card>
@@ -56,13 +50,13 @@ const SummaryCard = ({ profile, progress, milestone }) => {
         />
         <Stack gap="sm" isFlexible>
           <Stack isRow isWrapping gap={null} style={styles.milestoneLine}>
-            <AppText variant="bodyBold">{milestoneTitle}</AppText>
+            <AppText variant="bodyBold">{milestone.title}</AppText>
             <AppText variant="small">
               {formatCount(milestone.remainingDayCount, "day")} to go
             </AppText>
           </Stack>
           <ProgressBar
-            label={`Progress to ${milestoneTitle}`}
+            label={`Progress to ${milestone.title}`}
             fraction={milestone.completedFraction}
           />
         </Stack>

@@ -15,7 +15,7 @@ const WeeklyLimitCard = ({ profile, progress }) => {
     });
   const history =
     completedWeekCount === 0
-      ? "This is your first week."
+      ? "This is your first week at this limit."
       : `${formatNumber(onTargetWeekCount)} of ${formatCount(completedWeekCount, "week")} on target.`;
 
   return (

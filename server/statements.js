@@ -58,20 +58,26 @@ export const MERGE_RECORDS = {
 
 /**
  * $1 is a token hash and $2 a cursor. One statement reads the install and its page from one
- * snapshot. An install with no later record gives one row whose record columns are null.
+ * snapshot. `records` is JSON text, so the server forwards a page without parsing it.
  */
 export const SELECT_PAGE = {
   name: "select_page",
   text: `
-    SELECT revoked, last_timestamp, page.id, updated_at, revision, deleted, payload, server_timestamp
-    FROM installs
-    LEFT JOIN LATERAL (
-      SELECT *, sum(length(payload)) OVER (ORDER BY server_timestamp ROWS UNBOUNDED PRECEDING) AS total_byte_count
-      FROM records WHERE install_id = installs.id AND server_timestamp > $2
-      ORDER BY server_timestamp LIMIT ${PAGE_RECORD_COUNT}
-    ) page ON total_byte_count <= ${PAGE_PAYLOAD_BYTES}
-    WHERE token_hash = $1
-    ORDER BY server_timestamp`,
+    SELECT revoked, last_timestamp, page.cursor, page.records
+    FROM installs, LATERAL (
+      SELECT coalesce(max(server_timestamp), $2) AS cursor,
+        coalesce(json_agg(record ORDER BY server_timestamp), '[]')::text AS records
+      FROM (
+        SELECT *, sum(length(payload)) OVER (ORDER BY server_timestamp ROWS UNBOUNDED PRECEDING) AS total_byte_count
+        FROM records WHERE install_id = installs.id AND server_timestamp > $2
+        ORDER BY server_timestamp LIMIT ${PAGE_RECORD_COUNT}
+      ) candidates, LATERAL (
+        SELECT id, updated_at AS "updatedAt", revision, deleted,
+          replace(encode(payload, 'base64'), chr(10), '') AS payload
+      ) record
+      WHERE total_byte_count <= ${PAGE_PAYLOAD_BYTES}
+    ) page
+    WHERE token_hash = $1`,
 };
 
 export const DELETE_RECORDS = {

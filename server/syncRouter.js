@@ -6,6 +6,12 @@ import {
 } from "./rateLimits.js";
 import { MAX_BODY_BYTES, parseCursor, parseRecords } from "./validation.js";
 
+/** Replaces the body with its validated records as JSON text, which is all that a queued write holds in memory. */
+const serializeRecords = (request, _response, next) => {
+  request.body = JSON.stringify(parseRecords(request.body));
+  next();
+};
+
 export const createSyncRouter = (storage, config) => {
   const limitNewInstalls = createNewInstallRateLimit(config);
 
@@ -28,20 +34,24 @@ export const createSyncRouter = (storage, config) => {
   router.use(authenticateRequest, createInstallRateLimit(config));
 
   router.get("/records", async (request, response) => {
-    const page = await storage.readPage(
+    const { recordsJson, cursor, hasNextPage } = await storage.readPage(
       request.tokenHash,
       parseCursor(request.query),
     );
     response
       .set("Cache-Control", "no-store")
-      .json({ ...page, epoch: config.SYNC_EPOCH });
+      .type("json")
+      .end(
+        `{"records":${recordsJson},"cursor":${cursor},"hasNextPage":${hasNextPage},"epoch":${config.SYNC_EPOCH}}`,
+      );
   });
 
   router.put(
     "/records",
     express.json({ limit: MAX_BODY_BYTES }),
+    serializeRecords,
     createWriteHandlers(({ tokenHash, body }) =>
-      storage.mergeRecords(tokenHash, parseRecords(body)),
+      storage.mergeRecords(tokenHash, body),
     ),
   );
 

@@ -18,14 +18,6 @@ const assertNotRevoked = (install) => {
   }
 };
 
-const convertRowToRecord = (row) => ({
-  id: row.id,
-  updatedAt: Number(row.updated_at),
-  revision: row.revision,
-  deleted: row.deleted,
-  payload: row.payload.toString("base64"),
-});
-
 export const createSyncStorage = (database, { INSTALL_QUOTA_BYTES }) => {
   /**
    * Calls `write(runQuery, install)` under the install's row lock, so that timestamps are
@@ -43,11 +35,11 @@ export const createSyncStorage = (database, { INSTALL_QUOTA_BYTES }) => {
   const createInstall = (tokenHash) =>
     database.runQuery(INSERT_INSTALL, [tokenHash]);
 
-  const mergeRecords = (tokenHash, records) =>
+  const mergeRecords = (tokenHash, recordsJson) =>
     writeToInstall(tokenHash, async (runQuery, install) => {
       assertNotRevoked(install);
       const [updatedInstall] = (
-        await runQuery(MERGE_RECORDS, [install.id, JSON.stringify(records)])
+        await runQuery(MERGE_RECORDS, [install.id, recordsJson])
       ).rows;
       // A batch that frees space is accepted even if the install stays over its quota.
       if (
@@ -69,22 +61,23 @@ export const createSyncStorage = (database, { INSTALL_QUOTA_BYTES }) => {
       await runQuery(REVOKE_INSTALL, [install.id]);
     });
 
+  /** `recordsJson` is the JSON text of the array of records. */
   const readPage = async (tokenHash, since) => {
-    const { rows } = await database.runQuery(SELECT_PAGE, [tokenHash, since]);
-    const lastRow = rows.at(-1);
-    if (!lastRow) {
+    const [page] = (await database.runQuery(SELECT_PAGE, [tokenHash, since]))
+      .rows;
+    if (!page) {
       throw new HttpError(
         404,
         "unknown_token",
         "No records were ever stored for this token",
       );
     }
-    assertNotRevoked(lastRow);
-    const cursor = Number(lastRow.server_timestamp ?? since);
+    assertNotRevoked(page);
+    const cursor = Number(page.cursor);
     return {
-      records: lastRow.id ? rows.map(convertRowToRecord) : [],
+      recordsJson: page.records,
       cursor,
-      hasNextPage: cursor < Number(lastRow.last_timestamp),
+      hasNextPage: cursor < Number(page.last_timestamp),
     };
   };
 

@@ -13,9 +13,8 @@ const uuidSchema = v.pipe(
 
 const timestampSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
-// A round trip accepts exactly the padded standard base64 that GET returns.
 const isBase64 = (text) =>
-  Buffer.from(text, "base64").toString("base64") === text;
+  text.length % 4 === 0 && /^[A-Za-z\d+/]*={0,2}$/.test(text);
 
 const bodySchema = v.object({
   records: v.array(

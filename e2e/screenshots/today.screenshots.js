@@ -1,4 +1,4 @@
-import { pressControl } from "../support/actions";
+import { getText, openTab, pressControl } from "../support/actions";
 import { scrollDown, test } from "../support/screenshots";
 
 const STATES = {
@@ -58,4 +58,18 @@ test("dry month finish", async ({ page, openApp, capture }) => {
   await capture("today-dry-month-finished");
   await pressControl(page, "See how it went");
   await capture("today-dry-month-finish");
+});
+
+test("the morning after a plan", async ({ page, openApp, capture }) => {
+  await openApp({ fixture: "day-48" });
+  await page.clock.fastForward("16:00:00");
+  await getText(page, "How did it go?").scrollIntoViewIfNeeded();
+  await capture("today-plan-outcome");
+});
+
+test("the goal in discreet mode", async ({ page, openApp, capture }) => {
+  await openApp({ fixture: "cut-down", settings: { discreetMode: true } });
+  await openTab(page, "Journey");
+  await pressControl(page, "Show");
+  await capture("journey-discreet-goal");
 });

@@ -1,4 +1,5 @@
 // Boots client/index.js on the real services. Only native modules are replaced.
+import "../support/datePickerModules";
 import "../support/iosNativeModules";
 import { render, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
@@ -27,10 +28,6 @@ jest.mock("expo-notifications", () => ({
 // Android-only native modules that jest-expo does not provide.
 globalThis.expo.modules.ExpoNotificationChannelManager = {};
 globalThis.expo.modules.ExpoNotificationChannelGroupManager = {};
-NativeModules.RNCDatePicker = {};
-NativeModules.RNCTimePicker = {};
-NativeModules.RNCMaterialDatePicker = {};
-NativeModules.RNCMaterialTimePicker = {};
 NativeModules.AndroidWidget = { getWidgetInfo: async () => [] };
 const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask");
 

@@ -1,3 +1,4 @@
+import "../support/datePickerModules";
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";

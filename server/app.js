@@ -1,22 +1,29 @@
 import cors from "cors";
 import express from "express";
 import helmet from "helmet";
-import { pinoHttp } from "pino-http";
-import { handleError, HttpError } from "./errors.js";
+import { createErrorHandler, HttpError } from "./errors.js";
 import { createSyncRouter } from "./syncRouter.js";
 import { createSyncStorage } from "./syncStorage.js";
 
-/** Request logs hold no header, query, body or address. */
-const LOG_SERIALIZERS = {
-  req: ({ id, method, url }) => ({ id, method, path: url.split("?")[0] }),
-  res: ({ statusCode }) => ({ statusCode }),
+/** Logs one line per request, with no header, query, body or address. */
+const createRequestLogger = (logger) => (request, response, next) => {
+  const { method, path } = request;
+  const startTime = performance.now();
+  response.on("close", () => {
+    const durationMs = Math.round(performance.now() - startTime);
+    logger.info(
+      { method, path, statusCode: response.statusCode, durationMs },
+      response.writableFinished ? "Request completed" : "Request aborted",
+    );
+  });
+  next();
 };
 
 export const createApp = ({ config, database, logger }) => {
   const app = express();
   app.set("trust proxy", config.TRUSTED_PROXY_COUNT);
   app.set("etag", false);
-  app.use(pinoHttp({ logger, serializers: LOG_SERIALIZERS }));
+  app.use(createRequestLogger(logger));
   app.use(helmet());
   // Any origin is safe: the only credential is a header that a browser never adds by itself.
   app.use(cors({ exposedHeaders: ["Retry-After"], maxAge: 3600 }));
@@ -38,6 +45,6 @@ export const createApp = ({ config, database, logger }) => {
       "The method and path match no route",
     );
   });
-  app.use(handleError);
+  app.use(createErrorHandler(logger));
   return app;
 };

@@ -34,11 +34,12 @@ const convertToHttpError = (error) => {
 };
 
 // Express recognizes an error handler by its four parameters.
-export const handleError = (error, request, response, _next) => {
-  const { status, code, message, cause } = convertToHttpError(error);
-  if (cause) {
-    // Other properties of a PostgreSQL error can quote a row.
-    request.log.error({ errorCode: cause.code, stack: cause.stack }, message);
-  }
-  response.status(status).json({ error: { code, message } });
-};
+export const createErrorHandler =
+  (logger) => (error, _request, response, _next) => {
+    const { status, code, message, cause } = convertToHttpError(error);
+    if (cause) {
+      // Other properties of a PostgreSQL error can quote a row.
+      logger.error({ errorCode: cause.code, stack: cause.stack }, message);
+    }
+    response.status(status).json({ error: { code, message } });
+  };

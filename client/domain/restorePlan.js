@@ -13,7 +13,7 @@ const getAction = (version, stored) => {
 };
 
 /**
- * Setup on a new phone writes a later profile that has no spend or goal, so the file's fill it in.
+ * Setup on a new phone writes a later profile that has no spend or goal, so they come from the file.
  * The result takes the file's `createdAt`, which limits this to the first restore.
  */
 const completeNewProfile = (profile, localProfile, stored) => {

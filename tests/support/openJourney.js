@@ -1,8 +1,6 @@
 import { createProfile } from "./factories";
 import { renderApp, selectTab } from "./renderApp";
 
-export { selectTab };
-
 /** Renders Today on 2027-01-20 for a start on 2027-01-10. The other options are those of `renderApp`. */
 export const openToday = ({ drinkDays = [], ...options } = {}) =>
   renderApp({

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { findLongestRun } from "../../../domain/runs";
-import { useProfile } from "../../../hooks/useProfile";
 import { formatCount } from "../../../utils/format";
 import StatTile from "./StatTile";
 
@@ -24,9 +23,9 @@ const describeLongestRun = (progress) => {
 /** The longest run, or the total of free days for the cut_down goal, which does not aim at a run. */
 const RunTile = ({ progress }) => {
   const navigation = useNavigation();
-  const { goalType } = useProfile();
-  const describeProgress =
-    goalType === "cut_down" ? describeFreeDays : describeLongestRun;
+  const describeProgress = progress.isCuttingDown
+    ? describeFreeDays
+    : describeLongestRun;
   return (
     <StatTile
       {...describeProgress(progress)}
